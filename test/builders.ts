@@ -1,0 +1,34 @@
+import { createDefaultFields, type ActionButton } from '../src/models/ActionButton';
+import type { LastResult } from '../src/models/LastResult';
+import { DEFAULT_SETTINGS } from '../src/models/Settings';
+
+const TIMESTAMP = '2027-01-02T09:00:00.000Z';
+
+export function createButton(overrides: Partial<ActionButton> = {}): ActionButton {
+  return {
+    ...createDefaultFields(DEFAULT_SETTINGS.defaultTimeoutSec),
+    id: 'button-1',
+    label: 'Lamp on',
+    url: 'http://lamp.example/on',
+    position: 0,
+    createdAt: TIMESTAMP,
+    updatedAt: TIMESTAMP,
+    ...overrides,
+  };
+}
+
+export function createResult(overrides: Partial<LastResult> = {}): LastResult {
+  return {
+    buttonId: 'button-1',
+    state: 'ok',
+    httpCode: 200,
+    durationMs: 84,
+    bodyPreview: '',
+    finishedAt: TIMESTAMP,
+    failureReason: null,
+    wasRequestSent: true,
+    redirectUrl: null,
+    responseValue: null,
+    ...overrides,
+  };
+}
