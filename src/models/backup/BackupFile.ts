@@ -16,7 +16,7 @@ export type BackupError =
   | { type: 'not_utf8' }
   | { type: 'not_json' }
   | { type: 'not_backup' }
-  /** `version` is the file's value as JSON text, or null if the file has none. */
+  /** `version` is null unless the file has a number or a string there. */
   | { type: 'unknown_version'; version: string | null }
   | {
       type: 'invalid_button';
@@ -27,6 +27,13 @@ export type BackupError =
       label: string | null;
       reason: BackupFieldReason;
     };
+
+export interface BackupParseOptions {
+  defaultTimeoutSec: number;
+  /** The ISO timestamp for an omitted `createdAt` or `updatedAt`. */
+  now: string;
+  createId: () => string;
+}
 
 export type BackupParseResult =
   | { kind: 'backup'; buttons: ActionButton[]; exportedAt: string | null }
