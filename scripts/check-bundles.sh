@@ -18,10 +18,11 @@ for platform in android ios; do
   # The flags of both commands are those of Gradle's release build.
   npx react-native bundle --platform "$platform" --dev false --minify false --entry-file index.js \
     --bundle-output "$bundle_path" --sourcemap-output "$bundle_path.map" \
-    --sourcemap-sources-root "$PWD" --assets-dest "$output_directory"
+    --assets-dest "$output_directory"
   "$hermesc" -w -emit-binary -O -output-source-map -out "$bundle_path.hbc" "$bundle_path"
 
-  source_paths=$(node -p "JSON.parse(fs.readFileSync('$bundle_path.map')).sources.join('\n')")
+  source_paths=$(node -p "JSON.parse(fs.readFileSync('$bundle_path.map'))
+    .sources.map((source) => path.relative('.', source)).join('\n')")
   if ! grep -qx 'src/main.tsx' <<<"$source_paths"; then
     echo "The source map of the $platform bundle does not list src/main.tsx." >&2
     exit 1
