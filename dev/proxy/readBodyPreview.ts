@@ -1,6 +1,6 @@
 import type { IncomingMessage } from 'node:http';
 import type { Readable } from 'node:stream';
-import { createGunzip } from 'node:zlib';
+import { constants, createGunzip } from 'node:zlib';
 
 import { PREVIEW_BYTE_LIMIT } from '../../src/models/LastResult';
 import type { HttpResponse } from '../../src/services/http/HttpClient';
@@ -10,7 +10,9 @@ type BodyPreview = Pick<HttpResponse, 'bodyBytes' | 'hasMoreBody'>;
 /** Reads until the body ends or fails, PREVIEW_BYTE_LIMIT is exceeded, or `timeoutMs` passes. */
 export function readBodyPreview(message: IncomingMessage, timeoutMs: number): Promise<BodyPreview> {
   const isGzip = message.headers['content-encoding']?.toLowerCase() === 'gzip';
-  const body: Readable = isGzip ? message.pipe(createGunzip()) : message;
+  // With the default flush mode, the empty body of a HEAD response would be an error.
+  const gunzipOptions = { finishFlush: constants.Z_SYNC_FLUSH };
+  const body: Readable = isGzip ? message.pipe(createGunzip(gunzipOptions)) : message;
 
   return new Promise((resolve) => {
     let bytes = Buffer.alloc(0);

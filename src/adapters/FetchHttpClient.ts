@@ -9,18 +9,11 @@ import type {
   HttpRequest,
   HttpResponse,
 } from '../services/http/HttpClient';
+import { escapeRequestTarget } from '../services/http/requestTarget';
 
 // `fetch` reports every network error alike, and not whether the request was written.
 const NETWORK_FAILURE: HttpFailure = { kind: 'failure', reason: 'connect', wasRequestSent: true };
 const TIMEOUT_FAILURE: HttpFailure = { kind: 'failure', reason: 'timeout', wasRequestSent: true };
-
-const NON_RFC_3986_PATTERN = /[[\]{}|\\^`]|%(?![\da-f]{2})/gi;
-
-/** Given one character outside RFC 3986, iOS encodes the whole URL again: `%20` becomes `%2520`. */
-function encodeForIos(url: string): string {
-  const { origin } = new URL(url);
-  return origin + url.slice(origin.length).replace(NON_RFC_3986_PATTERN, encodeURIComponent);
-}
 
 /** React Native's Response has no `redirected`, so a changed URL is the only sign. */
 function wasRedirected(requestUrl: string, responseUrl: string): boolean {
@@ -41,7 +34,8 @@ async function readBodyPreview(
 }
 
 async function fetchResponse(request: HttpRequest, signal: AbortSignal): Promise<HttpResponse> {
-  const url = encodeForIos(request.url);
+  // Given one character outside RFC 3986, iOS encodes the whole URL again: `%20` becomes `%2520`.
+  const url = escapeRequestTarget(request.url);
   // No `cache` option: React Native implements it by appending `_=<time>` to the URL.
   const response = await fetch(url, {
     method: request.method,

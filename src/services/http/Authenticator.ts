@@ -1,5 +1,4 @@
 import { bytesToHex, randomBytes } from '@noble/hashes/utils.js';
-import { URL } from 'whatwg-url-minimum';
 
 import type { Authentication } from '../../models/ActionButton';
 import type { RequestedAuthType } from '../../models/LastResult';
@@ -8,6 +7,7 @@ import type { RequestMessage } from './buildRequest';
 import { formatPreemptiveAuthorization } from './credentials';
 import { formatDigestAuthorization, selectDigestChallenge, type DigestChallenge } from './digest';
 import type { HttpResponse } from './HttpClient';
+import { escapeRequestTarget, getRequestTarget } from './requestTarget';
 
 const CLIENT_NONCE_BYTE_COUNT = 16;
 
@@ -19,31 +19,33 @@ interface Authenticator {
   acceptChallenge(response: HttpResponse): boolean;
 }
 
+function addAuthorization(message: RequestMessage, value: string | null): RequestMessage {
+  return value === null
+    ? message
+    : { ...message, headers: [...message.headers, { name: 'Authorization', value }] };
+}
+
 export function createAuthenticator(credentials: Authentication): Authenticator {
   let challenge: DigestChallenge | null = null;
   let nonceCount = 0;
 
-  function formatAuthorization({ url, method }: RequestMessage): string | null {
-    if (credentials.type !== 'digest' || !challenge) {
-      return formatPreemptiveAuthorization(credentials);
-    }
-    nonceCount += 1;
-    return formatDigestAuthorization(challenge, {
-      username: credentials.username,
-      password: credentials.password,
-      method,
-      uri: url.slice(new URL(url).origin.length),
-      clientNonce: bytesToHex(randomBytes(CLIENT_NONCE_BYTE_COUNT)),
-      nonceCount,
-    });
-  }
-
   return {
     authorizeRequest(message) {
-      const value = formatAuthorization(message);
-      return value === null
-        ? message
-        : { ...message, headers: [...message.headers, { name: 'Authorization', value }] };
+      if (credentials.type !== 'digest' || !challenge) {
+        return addAuthorization(message, formatPreemptiveAuthorization(credentials));
+      }
+      // The signed `uri` must equal the request target that the client writes.
+      const url = escapeRequestTarget(message.url);
+      nonceCount += 1;
+      const authorization = formatDigestAuthorization(challenge, {
+        username: credentials.username,
+        password: credentials.password,
+        method: message.method,
+        uri: getRequestTarget(url),
+        clientNonce: bytesToHex(randomBytes(CLIENT_NONCE_BYTE_COUNT)),
+        nonceCount,
+      });
+      return addAuthorization({ ...message, url }, authorization);
     },
     acceptChallenge({ statusCode, headers }) {
       if (statusCode !== 401 || credentials.type !== 'digest' || challenge) {

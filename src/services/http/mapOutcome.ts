@@ -8,8 +8,9 @@ import { selectCredentials } from './credentials';
 import { decodeBodyText, describeBinaryBody } from './decodeBody';
 import type { RequestChain } from './executeRequestChain';
 import type { HttpFailure, HttpResponse } from './HttpClient';
+import { listSecrets } from './listSecrets';
+import { maskBodySecrets, maskSecrets } from './maskSecrets';
 import { extractResponseValue, lacksExpectedText } from './responseChecks';
-import { listSecrets, maskBodySecrets, maskSecrets } from './secrets';
 
 /** The fields of a LastResult that describe what happened. */
 export type ResultFields = Omit<LastResult, 'buttonId' | 'durationMs' | 'finishedAt'>;

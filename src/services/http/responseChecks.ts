@@ -1,9 +1,9 @@
 import type { ActionButton } from '../../models/ActionButton';
+import { SECRET_MASK } from '../../models/httpUrl';
 import { findJsonValue } from '../../models/jsonResponse';
 import type { LastResult } from '../../models/LastResult';
 import { countCodePoints, isValidJson, truncateText } from '../../models/text';
-import { SECRET_MASK } from '../../models/httpUrl';
-import { containsSecret } from './secrets';
+import { containsSecret } from './maskSecrets';
 
 const MAX_VALUE_LENGTH = 40;
 
