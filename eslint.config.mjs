@@ -47,11 +47,12 @@ function restrictImports(files, directories, packages = NATIVE_SERVICE_LIBRARIES
 export default defineConfig(
   globalIgnores(['android/', 'ios/', '**/build/', 'coverage/', 'test-results/', 'vendor/']),
   js.configs.recommended,
-  typescript.configs.strict,
+  typescript.configs.recommended,
   reactHooks.configs.flat.recommended,
   {
     rules: {
       eqeqeq: 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
