@@ -1,0 +1,16 @@
+import { ActivityIndicator } from 'react-native';
+
+import { useTheme } from '../../contexts/ThemeContext';
+import type { ColorName } from '../../styles/themes';
+import { iconSize } from '../../styles/tokens';
+
+interface SpinnerProps {
+  color?: ColorName;
+  size?: number;
+}
+
+/** Decorative: the text beside it says what is in progress. */
+export function Spinner({ color = 'blue', size = iconSize.md }: SpinnerProps) {
+  const { colors } = useTheme();
+  return <ActivityIndicator aria-hidden color={colors[color]} size={size} />;
+}

@@ -1,0 +1,78 @@
+import type { TFunction } from 'i18next';
+
+import type { ButtonFields } from '../models/ActionButton';
+import type { LastResult } from '../models/LastResult';
+
+const DESCRIBED_HTTP_CODES = [400, 403, 404, 405, 429, 503] as const;
+
+function describeUnauthorized(t: TFunction, result: LastResult, button: ButtonFields): string {
+  const { requestedAuthType } = result;
+  if (requestedAuthType === 'other') {
+    return t('result.unauthorized.unsupported');
+  }
+  if (requestedAuthType && requestedAuthType !== button.auth.type) {
+    return t('result.unauthorized.requested', { authType: t(`auth.type.${requestedAuthType}`) });
+  }
+  return t(
+    button.auth.type === 'none' ? 'result.unauthorized.unknown' : 'result.unauthorized.refused',
+  );
+}
+
+function describeHttpError(t: TFunction, result: LastResult, button: ButtonFields): string {
+  if (result.redirectError) {
+    return t(`result.redirect.${result.redirectError}`);
+  }
+  const httpCode = result.httpCode ?? 0;
+  if (httpCode === 401) {
+    return describeUnauthorized(t, result, button);
+  }
+  const describedCode = DESCRIBED_HTTP_CODES.find((code) => code === httpCode);
+  if (describedCode) {
+    return t(`result.http.${describedCode}`);
+  }
+  return t(httpCode >= 500 ? 'result.http.serverError' : 'result.http.other');
+}
+
+function describeCause(t: TFunction, result: LastResult, button: ButtonFields): string {
+  if (result.state === 'ok') {
+    return t('result.ok');
+  }
+  if (result.state === 'http_error') {
+    return describeHttpError(t, result, button);
+  }
+  if (result.untrustedCertificate) {
+    const { hasChanged, sha256Fingerprint } = result.untrustedCertificate;
+    if (button.trustedCertificate?.sha256Fingerprint === sha256Fingerprint) {
+      return t('result.certificate.trusted');
+    }
+    return t(hasChanged ? 'result.certificate.changed' : 'result.certificate.untrusted');
+  }
+  return t(`result.failure.${result.failureReason ?? 'io'}`, {
+    count: button.timeoutSec,
+    expectedText: button.expectedResponseText,
+  });
+}
+
+/** Returns the cause of `result` and what to try, in the user's words. */
+export function describeResult(t: TFunction, result: LastResult, button: ButtonFields): string {
+  const sentences = [describeCause(t, result, button)];
+  const isOutcomeUnknown = result.httpCode === null && result.wasRequestSent;
+  if (isOutcomeUnknown) {
+    sentences.push(t('result.mayHaveActed'));
+  }
+  if (result.responseValueError) {
+    sentences.push(
+      t(`result.valueError.${result.responseValueError}`, { path: button.responseValuePath }),
+    );
+  }
+  return sentences.join(' ');
+}
+
+/** Returns the preview text, or the placeholder of a binary body. */
+export function formatResponseBody(t: TFunction, result: LastResult): string {
+  if (!result.binaryBody) {
+    return result.bodyPreview;
+  }
+  const { byteCount } = result.binaryBody;
+  return byteCount === null ? t('result.binaryUnknownSize') : t('result.binary', { byteCount });
+}
