@@ -1,0 +1,32 @@
+import type { ActionButton } from './ActionButton';
+import { getUrlHost } from './httpUrl';
+
+const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
+
+export interface SearchEntry {
+  button: ActionButton;
+  searchText: string;
+}
+
+function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(COMBINING_MARK_PATTERN, '')
+    .toLowerCase()
+    .replace(/ß/g, 'ss');
+}
+
+export function buildSearchIndex(buttons: ActionButton[]): SearchEntry[] {
+  return buttons.map((button) => ({
+    button,
+    searchText: normalizeSearchText(`${button.label} ${getUrlHost(button.url)}`),
+  }));
+}
+
+/** Returns the buttons whose label and host contain every word of `query`. */
+export function searchButtons(searchIndex: SearchEntry[], query: string): ActionButton[] {
+  const words = normalizeSearchText(query).split(/\s+/);
+  return searchIndex
+    .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
+    .map(({ button }) => button);
+}

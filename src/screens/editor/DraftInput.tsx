@@ -1,0 +1,46 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useController } from 'react-hook-form';
+import type { TextInput } from 'react-native';
+
+import { InputBox, type InputBoxProps } from '../../components/ui/InputBox';
+import { useEditor, type DraftFieldName } from './EditorContext';
+
+export interface DraftInputProps extends InputBoxProps {
+  name: DraftFieldName;
+  /** The field that the return key moves to. */
+  nextName?: DraftFieldName;
+}
+
+/** A text input that is bound to one field of the draft. */
+export function DraftInput({ name, nextName, ...inputProps }: DraftInputProps) {
+  const { field, fieldState } = useController({ name });
+  const { focusTarget, setFocusTarget } = useEditor();
+  const isScreenFocused = useIsFocused();
+  const inputRef = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (focusTarget === name && isScreenFocused) {
+      inputRef.current?.focus();
+      setFocusTarget(null);
+    }
+  }, [focusTarget, name, isScreenFocused, setFocusTarget]);
+
+  const nextFieldProps: Partial<InputBoxProps> | undefined = nextName && {
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => setFocusTarget(nextName),
+  };
+
+  return (
+    <InputBox
+      enterKeyHint={inputProps.multiline ? 'enter' : 'done'}
+      {...nextFieldProps}
+      {...inputProps}
+      ref={inputRef}
+      value={field.value}
+      onChangeText={field.onChange}
+      isInvalid={fieldState.invalid}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
+
+import { ReviewCertificateButton } from '../../../components/ReviewCertificateButton';
+import { AppText } from '../../../components/ui/AppText';
+import { CodeBox } from '../../../components/ui/CodeBox';
+import { describeResult, formatResponseBody } from '../../../localization/describeResult';
+import { commonStyles } from '../../../styles/commonStyles';
+import { useDraftCertificate } from '../useDraftCertificate';
+import type { FinishedTest } from './useTestRun';
+
+const MAX_WINDOW_HEIGHT_RATIO = 0.3;
+const MAX_PREVIEW_LINE_COUNT = 3;
+
+/** The explanation and the response of a test, above its status line. */
+export function TestOutcome({ fields, result }: FinishedTest) {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const { trustedCertificate, changeTrust } = useDraftCertificate();
+  const bodyText = formatResponseBody(t, result).trim();
+  const needsExplanation = result.state !== 'ok' || result.responseValueError !== undefined;
+  if (!needsExplanation && !bodyText && !result.redirectUrl) {
+    return null;
+  }
+
+  return (
+    <ScrollView
+      style={{ maxHeight: height * MAX_WINDOW_HEIGHT_RATIO }}
+      contentContainerStyle={commonStyles.group}
+    >
+      {needsExplanation && (
+        <AppText variant="subtext">
+          {describeResult(t, result, { ...fields, trustedCertificate })}
+        </AppText>
+      )}
+      {result.redirectUrl ? (
+        <AppText variant="subtext" color="secondaryText">
+          {t('result.redirectTarget')} <AppText variant="code">{result.redirectUrl}</AppText>
+        </AppText>
+      ) : null}
+      {result.responseValue ? (
+        <AppText variant="subtext" color="secondaryText">
+          {t('editor.shownValue', { value: result.responseValue })}
+        </AppText>
+      ) : null}
+      <ReviewCertificateButton
+        result={result}
+        trustedCertificate={trustedCertificate}
+        onTrust={changeTrust}
+      />
+      {bodyText !== '' && <CodeBox text={bodyText} maxLineCount={MAX_PREVIEW_LINE_COUNT} />}
+    </ScrollView>
+  );
+}
