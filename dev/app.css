@@ -1,0 +1,28 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+/* A phone's scroll bars take no space. */
+* {
+  scrollbar-width: none;
+}
+
+/* InputBox draws its own focus state. */
+input,
+textarea {
+  outline: none;
+}
+
+/* A covered stack screen has no size, so its FlashList would mount every item. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,0 +1,14 @@
+import type { Unsubscribe } from '../../src/services/AppServices';
+
+export class Emitter<Value = void> {
+  private readonly listeners = new Set<(value: Value) => void>();
+
+  addListener = (listener: (value: Value) => void): Unsubscribe => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  emitValue(value: Value): void {
+    this.listeners.forEach((listener) => listener(value));
+  }
+}
