@@ -79,7 +79,7 @@ export function parseArguments(words: string[]): CurlOption[] {
       options.push(createOption('--url', word));
     } else if (word !== '--') {
       const { spellings, attachedValue } = splitOptionWord(word);
-      for (const spelling of spellings) {
+      for (const spelling of new Set(spellings)) {
         const { takesValue } = getOptionDefinition(spelling);
         index += takesValue && attachedValue === undefined ? 1 : 0;
         options.push(createOption(spelling, takesValue ? (attachedValue ?? words[index]) : ''));

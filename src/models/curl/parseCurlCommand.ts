@@ -3,14 +3,12 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { buildCurlRequest } from './buildCurlRequest';
 import { MAX_CURL_BYTE_COUNT, type CurlParseResult } from './CurlCommand';
 import { CurlParseError } from './CurlParseError';
-import { findCommands, hasCmdPrompt, isPossibleComment } from './findCommands';
+import { findCommandStart, removeEnclosure } from './findCommandStart';
 import { listNotices } from './listNotices';
 import { parseArguments } from './parseArguments';
 import { addDefaultScheme, isPlainUrl } from './readUrl';
 import { tokenizeCommand } from './tokenizeCommand';
 import { validateRequest } from './validateRequest';
-
-const INLINE_CODE_PATTERN = /^`([^`]+)`$/;
 
 function parseUrl(text: string): CurlParseResult {
   const url = addDefaultScheme(text);
@@ -19,21 +17,18 @@ function parseUrl(text: string): CurlParseResult {
 }
 
 function parseCommand(text: string): CurlParseResult {
-  const commands = findCommands(text);
-  const command = commands.find((start) => !isPossibleComment(start)) ?? commands[0];
-  if (!command) {
+  const start = findCommandStart(text);
+  if (!start) {
     throw new CurlParseError({ type: 'not_curl' });
   }
   const { words, variables, remainder } = tokenizeCommand(
-    text.slice(command.argumentsIndex),
-    hasCmdPrompt(command) ? 'cmd' : 'posix',
+    text.slice(start.argumentsIndex),
+    start.dialect,
   );
   const options = parseArguments(words);
   const request = buildCurlRequest(options, variables);
-  const hasFurtherCommand = findCommands(remainder).some(
-    (start) => isPossibleComment(command) || !isPossibleComment(start),
-  );
-  if (hasFurtherCommand) {
+  const nextStart = findCommandStart(remainder);
+  if (nextStart && (start.isAfterHash || !nextStart.isAfterHash)) {
     throw new CurlParseError({ type: 'multiple_urls' });
   }
   validateRequest(request, variables);
@@ -52,7 +47,7 @@ export function parseCurlCommand(pastedText: string): CurlParseResult {
   if (isTooLarge(pastedText)) {
     return { kind: 'error', error: { type: 'too_large' } };
   }
-  const text = pastedText.trim().replace(INLINE_CODE_PATTERN, '$1');
+  const text = removeEnclosure(pastedText.trim());
   if (text === '') {
     return { kind: 'error', error: { type: 'empty' } };
   }

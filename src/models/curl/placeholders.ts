@@ -1,5 +1,5 @@
-export const VARIABLE_PATTERN = /\$(?:\{\w+\}?|(?:env:)?[A-Za-z_]\w*)/;
-export const ANGLE_PLACEHOLDER_PATTERN = /<\p{L}[\p{L}\w .:/-]{0,60}>/u;
+export const VARIABLE_PATTERN = /\$(?:\{\w+\}?|(?:env:)?[A-Za-z_]\w*|\d)/;
+export const ANGLE_PLACEHOLDER_PATTERN = /<[A-Za-z][\wÀ-ÿ .:/-]{0,60}>/;
 
 const PLACEHOLDER_PATTERN = new RegExp(
   [
@@ -11,27 +11,38 @@ const PLACEHOLDER_PATTERN = new RegExp(
     /(?<=^|[/=:@])(?:\{[A-Za-z][\w -]{0,60}\}|\[(?!true|false|null)[A-Za-z][\w -]{1,60}\])/,
     // cmd's %TOKEN%. Four letters rule out percent-encoding.
     /%[A-Z][A-Z_]{3,60}%/,
-    /\bYOUR_[A-Z_]+/,
+    // Words such as YOUR_PIN, API_KEY and IP_ADDRESS, unless they name a parameter.
+    /\bYOUR_[A-Z_]+|\b[A-Z_]{1,40}_(?:URL|ADDRESS|TOKEN|KEY)\b(?!=|":)|^TOKEN$/,
   ]
     .map((pattern) => pattern.source)
     .join('|'),
-  'gu',
+  'g',
 );
+const ORIGIN_PATTERN = /^(?:https?:\/\/|\$\{?\w{0,60}URL)[^/?#@]*(?=$|[/?#])/i;
 
 interface Placeholder {
   text: string;
   index: number;
 }
 
-/** `variables` holds those that were typed where a shell expands them; others are literal text. */
+/**
+ * `variables` holds those that were typed where a shell expands them. Any other `$NAME` is literal
+ * text, except in a URL's origin.
+ */
 export function findPlaceholders(value: string, variables: Set<string>): Placeholder[] {
   const isMarkup = value.includes('</') || value.includes('/>');
-  return Array.from(value.matchAll(PLACEHOLDER_PATTERN), ({ 0: text, index }) => ({
-    text,
-    index,
-  })).filter(({ text }) => {
-    return text.startsWith('$') ? variables.has(text) : !(isMarkup && text.startsWith('<'));
-  });
+  const originLength = ORIGIN_PATTERN.exec(value)?.[0].length ?? 0;
+
+  function isPlaceholder({ text, index }: Placeholder): boolean {
+    if (text.startsWith('$')) {
+      return variables.has(text) || index < originLength;
+    }
+    return !(isMarkup && text.startsWith('<'));
+  }
+
+  return Array.from(value.matchAll(PLACEHOLDER_PATTERN))
+    .map((match) => ({ text: match[0], index: match.index }))
+    .filter(isPlaceholder);
 }
 
 /** Lists the placeholders of `value` for display. */
@@ -39,6 +50,7 @@ export function listPlaceholderNames(value: string, variables: Set<string>): str
   return findPlaceholders(value, variables).map(({ text, index }) => {
     // `$word` in `pa$$word` is more likely the end of a password than a variable.
     const isInsideWord = /[\w$]/.test(value.charAt(index - 1)) && /^\$(?![A-Z_]{3}|\{)/.test(text);
-    return isInsideWord ? '$…' : text;
+    // The match of `${NAME:-default}` ends before the default value, which may be a secret.
+    return isInsideWord ? '$…' : text.replace(/^\$\{\w+$/, '$&…}');
   });
 }

@@ -11,9 +11,10 @@ const DOUBLE_QUOTED_ESCAPE_PATTERN = /\\["\\$`]/y;
 const DOUBLE_QUOTED_TEXT_PATTERN = /[^"\\$`]+/y;
 const ANSI_C_PART_PATTERN = /[^'\\]+|\\[^]/y;
 // Word processors choose a quote's direction unreliably, and write a prime after a digit. So a
-// curly quote of either direction closes the value, but only at the end of a word.
-const CURLY_SINGLE_QUOTED_PATTERN = /[‘’‚][^]*?[‘’′](?=\\?(?:\s|$)|[|;])/y;
-const CURLY_DOUBLE_QUOTED_PATTERN = /[“”„][^]*?(?<!\\)[“”″](?=\\?(?:\s|$)|[|;])/y;
+// curly quote of either direction closes the value, but only at the end of a word. So does a
+// straight quote, if it is the first one in the value.
+const CURLY_SINGLE_QUOTED_PATTERN = /[‘’‚](?:[^']*?[‘’′']|[^]*?[‘’′])(?=\\?(?:\s|$)|[|;])/y;
+const CURLY_DOUBLE_QUOTED_PATTERN = /[“”„](?:[^"]*?[“”″"]|[^]*?[“”″])(?<!\\.)(?=\\?(?:\s|$)|[|;])/y;
 
 export function createUnclosedQuoteError(quote: string): CurlParseError {
   return new CurlParseError({ type: 'unclosed_quote', quote });

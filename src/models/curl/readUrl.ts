@@ -6,7 +6,7 @@ import { filterOptions, hasOption, type CurlOption } from './parseArguments';
 const GLOB_PATTERN = /(?<!\\)(?:\{[\w.-]*,[\w.,-]*\}|\[(?:\d+-\d+|[a-z]-[a-z])(?::\d+)?\])/i;
 const ESCAPED_GLOB_CHARACTER_PATTERN = /\\([[\]{}])/g;
 /** A placeholder such as `$BASE_URL` stands for the scheme too. */
-const URL_PLACEHOLDER_PATTERN = /^[$<{[%][^/.:]*ur[li]/i;
+const URL_PLACEHOLDER_PATTERN = /^(?:[$<{[%][^/.:]*(?:URL|Url|url)|[A-Z_]+_URL\b)/;
 /** Chat programs and Markdown put a link in angle brackets. */
 const BRACKETED_LINK_PATTERN = /^<(https?:\/\/[^<>]+)>$/;
 /** A scheme, an IPv4 address, or a host name before a port or a path. */

@@ -27,16 +27,24 @@ const SEPARATOR_PATTERNS = [
   /\\(?=\s|$)/y,
   // A line break before an option, whose continuation was lost.
   /\s+(?=(?:--|[–—])[a-zA-Z]|-[a-zA-Z][\s'"])/y,
+  // The same before an indented URL.
+  /\r?\n[^\S\r\n]+(?=['"]?https?:)/y,
   // A comment.
   /#[^\r\n]*/y,
   // An output redirection and its target.
   /[\d&]?>>?&?[^\S\r\n]*(?:"[^"]*"|'[^']*'|[^\s|;]*)/y,
 ];
 const COMMAND_END_PATTERN = /$|[\r\n|;&]/y;
-/** Unlike in a shell, an `&` with text after it is part of the word, as in an unquoted URL. */
-const WORD_END_PATTERN = /$|[\s\u200b|;>]|&(?:$|[\s&>])|(?:\\[ \t]|`)[ \t]*[\r\n]/y;
+/**
+ * Unlike in a shell, `&` and `;` inside a word are text, as in an unquoted URL. A `;` before a
+ * command name, as in `;echo`, still ends the word.
+ */
+const WORD_END_PATTERN =
+  /$|[\s\u200b|>]|&(?:$|[\s&>])|;(?:$|\W|[a-z]+(?:$|\s))|(?:\\[ \t]|`)[ \t]*[\r\n]/y;
+/** Some web pages escape an unquoted `&` twice. */
+const HTML_AMPERSAND_PATTERN = /&amp;/y;
 const PLAIN_TEXT_PATTERN = /[\w/.:=?%@+,-]+/y;
-const STICKY_ANGLE_PLACEHOLDER_PATTERN = new RegExp(ANGLE_PLACEHOLDER_PATTERN.source, 'uy');
+const STICKY_ANGLE_PLACEHOLDER_PATTERN = new RegExp(ANGLE_PLACEHOLDER_PATTERN.source, 'y');
 /** A curly quote opens a value, also an attached one. Elsewhere it is text, such as an apostrophe. */
 const CURLY_QUOTE_PATTERN = /(?<=^|[\s=:]|\s[-–][a-zA-Z])[‘’‚“”„]/y;
 /** Outside quotes, only cmd has a caret before a quote or a line end, or `"{""key""`. */
@@ -77,6 +85,7 @@ function readWordPart(scanner: Scanner): string {
   }
   return (
     consumeText(scanner, PLAIN_TEXT_PATTERN) ??
+    consumeText(scanner, HTML_AMPERSAND_PATTERN)?.charAt(0) ??
     consumeText(scanner, STICKY_ANGLE_PLACEHOLDER_PATTERN) ??
     (scanner.dialect === 'cmd' ? readCmdPart(scanner) : readPosixPart(scanner))
   );
