@@ -17,7 +17,11 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver.js',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   testMatch: ['**/*.test.{ts,tsx}'],
-  setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/setupJest.ts'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
+    '<rootDir>/test/setupJest.ts',
+  ],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
   // The first test of a file includes the Babel transform of React Native on a cold cache.

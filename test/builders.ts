@@ -1,4 +1,8 @@
-import { createDefaultFields, type ActionButton } from '../src/models/ActionButton';
+import {
+  createDefaultFields,
+  type ActionButton,
+  type ButtonFields,
+} from '../src/models/ActionButton';
 import type { LastResult } from '../src/models/LastResult';
 import { DEFAULT_SETTINGS } from '../src/models/Settings';
 
@@ -31,4 +35,14 @@ export function createResult(overrides: Partial<LastResult> = {}): LastResult {
     responseValue: null,
     ...overrides,
   };
+}
+
+/** Returns buttons in order, whose ids equal their labels. */
+export function createButtons(...labels: string[]): ActionButton[] {
+  return labels.map((label, position) => createButton({ id: label, label, position }));
+}
+
+export function createFields(overrides: Partial<ButtonFields> = {}): ButtonFields {
+  const { id, position, createdAt, updatedAt, ...fields } = createButton(overrides);
+  return fields;
 }

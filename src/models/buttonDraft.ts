@@ -88,7 +88,7 @@ export function convertDraft({ trustChange, ...draft }: ButtonDraft): ButtonFiel
     auth: convertAuthDraft(draft.auth),
     trustedCertificate: null,
     responseValuePath: draft.responseValuePath.trim() || null,
-    expectedResponseText: draft.expectedResponseText.trim() || null,
+    expectedResponseText: draft.expectedResponseText.trim() ? draft.expectedResponseText : null,
   };
 }
 

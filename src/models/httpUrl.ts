@@ -1,4 +1,4 @@
-import { URL } from 'whatwg-url-minimum';
+import { URL, URLSearchParams } from 'whatwg-url-minimum';
 
 import { hasControlCharacter } from './text';
 
@@ -50,4 +50,9 @@ export function getUrlOrigin(text: string): string | null {
 
 export function maskUrlPassword(text: string): string {
   return text.replace(PASSWORD_PATTERN, `$1${SECRET_MASK}@`);
+}
+
+/** Unlike decodeURIComponent, this keeps a literal `%`, as in the password `100%`. */
+export function decodePercentEscapes(text: string): string {
+  return new URLSearchParams(`text=${text.replace(/[&+]/g, encodeURIComponent)}`).get('text') ?? '';
 }

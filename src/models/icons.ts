@@ -22,7 +22,7 @@ export function formatIconName(name: IconName): string {
   return name.charAt(0).toUpperCase() + name.slice(1).replaceAll('-', ' ');
 }
 
-/** Returns the names that contain every word of `query`, those that start with the first word first. */
+/** Returns the names that contain every word of `query`, those that start with it first. */
 export function searchIcons(names: IconName[], query: string): IconName[] {
   // Home Assistant users know these icons as "mdi:garage".
   const words = query
@@ -30,13 +30,13 @@ export function searchIcons(names: IconName[], query: string): IconName[] {
     .trim()
     .replace(/^mdi:/, '')
     .split(/[\s_-]+/);
-  const firstWord = words[0] ?? '';
+  const prefix = words.join('-');
   const matches = words.reduce(
     (candidates, word) => candidates.filter((name) => name.includes(word)),
     names,
   );
   return [
-    ...matches.filter((name) => name.startsWith(firstWord)),
-    ...matches.filter((name) => !name.startsWith(firstWord)),
+    ...matches.filter((name) => name.startsWith(prefix)),
+    ...matches.filter((name) => !name.startsWith(prefix)),
   ];
 }

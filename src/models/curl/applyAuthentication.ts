@@ -1,10 +1,10 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { utf8toString } from '@exodus/bytes/utf8.js';
-import { URLSearchParams } from 'whatwg-url-minimum';
 
 import type { Authentication } from '../ActionButton';
 import { buttonFieldsSchema } from '../buttonSchema';
 import { hasHeaderName } from '../httpHeaders';
+import { decodePercentEscapes } from '../httpUrl';
 import type { CurlRequest } from './CurlCommand';
 import { findOptionValue, hasOption, type CurlOption } from './parseArguments';
 import { hasHeaderArgument } from './readHeaders';
@@ -48,10 +48,6 @@ function moveHeaderToAuth(request: CurlRequest): CurlRequest {
     : request;
 }
 
-function decodeUrlText(text: string): string {
-  return new URLSearchParams(`text=${text.replace(/[&+]/g, encodeURIComponent)}`).get('text') ?? '';
-}
-
 /** Left in the URL, the credentials would go out as Basic. */
 function moveUrlCredentialsToDigest(request: CurlRequest): CurlRequest {
   const credentials = URL_CREDENTIALS_PATTERN.exec(request.url)?.[2];
@@ -62,7 +58,11 @@ function moveUrlCredentialsToDigest(request: CurlRequest): CurlRequest {
   return {
     ...request,
     url: request.url.replace(URL_CREDENTIALS_PATTERN, '$1'),
-    auth: { type: 'digest', username: decodeUrlText(username), password: decodeUrlText(password) },
+    auth: {
+      type: 'digest',
+      username: decodePercentEscapes(username),
+      password: decodePercentEscapes(password),
+    },
   };
 }
 

@@ -1,14 +1,10 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import { URLSearchParams, type URL } from 'whatwg-url-minimum';
+import type { URL } from 'whatwg-url-minimum';
 
 import type { ActionButton, Authentication } from '../../models/ActionButton';
 import { findHeaderValue } from '../../models/httpHeaders';
-
-/** Unlike decodeURIComponent, this keeps a literal `%`, as in the password `100%`. */
-function decodePercentEscapes(text: string): string {
-  return new URLSearchParams(`text=${text.replace(/[&+]/g, encodeURIComponent)}`).get('text') ?? '';
-}
+import { decodePercentEscapes } from '../../models/httpUrl';
 
 /** Reads `user:password@host` as Basic. */
 export function getUrlCredentials({ username, password }: URL): Authentication {

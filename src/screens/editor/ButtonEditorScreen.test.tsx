@@ -1,0 +1,231 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
+import { createButton } from '../../../test/builders';
+import {
+  fillField,
+  finishAnimations,
+  pressControl,
+  renderApp,
+  selectMenuItem,
+} from '../../../test/renderApp';
+import type { StoredData } from '../../../test/seedStorage';
+import { getLabels } from '../../../test/startStore';
+import type { ActionButton } from '../../models/ActionButton';
+import { selectButtons } from '../../store/selectors';
+
+jest.useFakeTimers();
+
+async function openNewButton(data?: StoredData) {
+  const app = await renderApp(data);
+  await pressControl('Add button');
+  return app;
+}
+
+async function openSavedButton(overrides: Partial<ActionButton> = {}) {
+  const app = await renderApp({ buttons: [createButton(overrides)] });
+  await selectMenuItem('Lamp on', 'Edit');
+  return app;
+}
+
+describe('Save', () => {
+  it('gives a new button the default timeout', async () => {
+    const { store } = await openNewButton({ settings: { defaultTimeoutSec: 30 } });
+    await fillField('Label', 'Lamp');
+    await fillField('URL', 'http://lamp.example/');
+
+    await pressControl('Save');
+
+    expect(selectButtons(store.getState())[0]?.timeoutSec).toBe(30);
+  });
+
+  it('adds one button for two taps in one frame', async () => {
+    const { store } = await openNewButton();
+    await fillField('Label', 'Lamp');
+    await fillField('URL', 'http://lamp.example/');
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await finishAnimations();
+
+    expect(getLabels(store)).toEqual(['Lamp']);
+  });
+
+  it('says what to add to a URL without a scheme', async () => {
+    await openSavedButton();
+    await fillField('URL', 'lamp.example/on');
+
+    await pressControl('Save');
+
+    expect(screen.getByText('Add http:// or https:// at the start.')).toBeVisible();
+  });
+
+  it('clears the body error when the body type changes', async () => {
+    await openSavedButton({ method: 'POST', bodyType: 'json', body: '{' });
+    await pressControl('Save');
+    expect(screen.getByText(/isn’t valid JSON/)).toBeVisible();
+
+    await pressControl('Plain', 'radio');
+
+    expect(screen.queryByText(/isn’t valid JSON/)).toBeNull();
+  });
+
+  it('keeps an unknown icon key', async () => {
+    const { store } = await openSavedButton({ iconKey: 'icon-from-an-older-set' });
+    await fillField('Label', 'Renamed');
+
+    await pressControl('Save');
+
+    expect(selectButtons(store.getState())[0]).toMatchObject({
+      label: 'Renamed',
+      iconKey: 'icon-from-an-older-set',
+    });
+  });
+});
+
+describe('leaving', () => {
+  it('does not ask if nothing was changed', async () => {
+    await openSavedButton({ headers: [{ name: 'A', value: 'b' }] });
+    await pressControl('Advanced');
+
+    await pressControl('Cancel');
+
+    expect(screen.getByRole('button', { name: /^Lamp on,/ })).toBeVisible();
+  });
+
+  it('asks on Android’s Back after a change', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openNewButton();
+    await fillField('Label', 'Lamp');
+
+    act(() => void addListener.mock.lastCall?.[1]());
+    await finishAnimations();
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('Test', () => {
+  it('stores no result', async () => {
+    const { store, services } = await openSavedButton();
+
+    await pressControl('Test');
+
+    expect([services.sender.sentButtons.length, store.getState().results.byButtonId]).toEqual([
+      1,
+      {},
+    ]);
+  });
+
+  it('sends before a label is entered', async () => {
+    await openNewButton();
+    await fillField('URL', 'http://lamp.example/');
+
+    await pressControl('Test');
+
+    expect(screen.getByText('OK 200')).toBeVisible();
+  });
+
+  it('sends nothing until a confirmBeforeSend button is confirmed', async () => {
+    const { services } = await openSavedButton({ confirmBeforeSend: true });
+
+    await pressControl('Test');
+
+    expect(services.sender.sentButtons).toEqual([]);
+  });
+
+  it('hides its result when the URL changes', async () => {
+    await openSavedButton();
+    await pressControl('Test');
+
+    await fillField('URL', 'http://other.example/');
+
+    expect(screen.queryByText('OK 200')).toBeNull();
+  });
+});
+
+describe('Advanced', () => {
+  it('does not offer Response for HEAD', async () => {
+    await openSavedButton({ method: 'HEAD' });
+
+    await pressControl('Advanced');
+
+    expect(screen.queryByRole('button', { name: 'Response' })).toBeNull();
+  });
+
+  it('masks the password until it is revealed', async () => {
+    await openSavedButton({ auth: { type: 'basic', username: 'admin', password: 'secret' } });
+    await pressControl('Advanced');
+    await pressControl('Authentication');
+    expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
+
+    await pressControl('Show');
+
+    expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+  });
+
+  it('reports a conflict with an Authorization header as soon as a type is chosen', async () => {
+    await openSavedButton({ headers: [{ name: 'authorization', value: 'Token abc' }] });
+    await pressControl('Advanced');
+    await pressControl('Authentication');
+
+    await pressControl('Basic', 'radio');
+
+    expect(screen.getByText(/not both/)).toBeVisible();
+  });
+});
+
+describe('Paste cURL', () => {
+  it('does not read the clipboard before it is tapped', async () => {
+    const { services } = await openNewButton();
+
+    expect(services.clipboardService.readText).not.toHaveBeenCalled();
+  });
+
+  it('fills the URL from a plain URL and suggests the host as the label', async () => {
+    const { services } = await openNewButton();
+    services.clipboardService.readText.mockResolvedValue('https://home.example/api/webhook/secret');
+
+    await pressControl('Paste cURL');
+
+    expect(screen.getByLabelText('URL')).toHaveDisplayValue(
+      'https://home.example/api/webhook/secret',
+    );
+    expect(screen.getByLabelText('Label')).toHaveDisplayValue('home.example');
+  });
+
+  it('keeps a filled-in request if the replacement is cancelled', async () => {
+    const { services } = await openSavedButton();
+    services.clipboardService.readText.mockResolvedValue('curl http://other.example/');
+    await pressControl('Paste cURL');
+
+    await pressControl('Cancel');
+
+    expect(screen.getByLabelText('URL')).toHaveDisplayValue('http://lamp.example/on');
+  });
+
+  it('counts as a change that Cancel asks about', async () => {
+    const { services } = await openNewButton();
+    services.clipboardService.readText.mockResolvedValue('curl http://other.example/');
+    await pressControl('Paste cURL');
+
+    await pressControl('Cancel');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it.each([
+    { command: 'curl -d @body.json http://h/', expectedText: /the file “body.json”/ },
+    { command: 'curl -X PROPFIND http://h/', expectedText: /PROPFIND isn’t supported/ },
+    { command: 'curl -k https://h/', expectedText: /Test will offer to trust/ },
+    { command: 'curl -H "X-Key: $TOKEN" http://h/', expectedText: /Replace \$TOKEN/ },
+  ])('explains $command', async ({ command, expectedText }) => {
+    const { services } = await openNewButton();
+    services.clipboardService.readText.mockResolvedValue(command);
+
+    await pressControl('Paste cURL');
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+});
