@@ -26,3 +26,8 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* As in Yoga, text may shrink below its longest word, which then breaks. */
+[dir='auto'] {
+  min-width: 0;
+}

@@ -62,6 +62,17 @@ export function selectVisibleCarButtons(state: RootState, rowLimit: number): Act
   return buttons.length > rowLimit ? buttons.slice(0, rowLimit - 1) : buttons;
 }
 
+/** The parts of the state that a snapshot depends on. Most actions change none of them. */
+export function selectSnapshotInputs({
+  buttons,
+  results,
+  sending,
+  settings,
+  storage,
+}: RootState): unknown[] {
+  return [buttons.items, results.byButtonId, sending, settings.language, storage.loadStatus];
+}
+
 export function buildCarSnapshot(state: RootState, options: SnapshotOptions): CarSnapshot {
   const { t } = options.dateFormat;
   const hasOverflow = selectCarButtons(state).length > options.rowLimit;

@@ -6,7 +6,11 @@ import type { CarDisplay, CarPressEvent } from '../services/CarDisplay';
 import type { AppStore } from '../store/createAppStore';
 import { selectLoadStatus } from '../store/selectors';
 import { sendButton } from '../store/sendButton';
-import { buildCarSnapshot, selectVisibleCarButtons } from './buildCarSnapshot';
+import {
+  buildCarSnapshot,
+  selectSnapshotInputs,
+  selectVisibleCarButtons,
+} from './buildCarSnapshot';
 
 interface CarControllerOptions {
   store: AppStore;
@@ -23,6 +27,7 @@ export function startCarController({
   const getI18n = lruMemoize(createI18n);
   let rowLimit: number | null = null;
   let publishedJson: string | null = null;
+  let previousInputs: unknown[] = [];
 
   function publishSnapshot(): void {
     const state = store.getState();
@@ -43,6 +48,14 @@ export function startCarController({
     }
   }
 
+  function handleStoreChange(): void {
+    const inputs = selectSnapshotInputs(store.getState());
+    if (inputs.some((input, index) => input !== previousInputs[index])) {
+      previousInputs = inputs;
+      publishSnapshot();
+    }
+  }
+
   function handleConnectionChange(): void {
     rowLimit = carDisplay.getRowLimit();
     // The display clears its snapshot on each disconnection.
@@ -60,7 +73,7 @@ export function startCarController({
 
   carDisplay.addConnectionListener(handleConnectionChange);
   carDisplay.addPressListener(handlePress);
-  store.subscribe(publishSnapshot);
+  store.subscribe(handleStoreChange);
   // The car may have connected before this code was loaded.
   handleConnectionChange();
 }

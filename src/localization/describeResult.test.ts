@@ -1,6 +1,6 @@
 import { createButton, createResult } from '../../test/builders';
 import type { LastResult } from '../models/LastResult';
-import { describeResult, formatResponseBody } from './describeResult';
+import { describeCaveat, describeResult, formatResponseBody } from './describeResult';
 import { createI18n } from './i18n';
 
 const { t } = createI18n('en');
@@ -9,7 +9,6 @@ const TIMEOUT: Partial<LastResult> = { state: 'timeout', failureReason: 'timeout
 
 it.each<{ fields: Partial<LastResult>; expectedText: string }>([
   { fields: TIMEOUT, expectedText: 'didn’t answer within 15 seconds' },
-  { fields: { ...TIMEOUT, wasRequestSent: true }, expectedText: 'may have acted' },
   {
     fields: { state: 'http_error', httpCode: 401, requestedAuthType: 'digest' },
     expectedText: 'asks for Digest',
@@ -22,16 +21,22 @@ it.each<{ fields: Partial<LastResult>; expectedText: string }>([
     fields: { state: 'failed', failureReason: 'unexpected_response' },
     expectedText: 'doesn’t contain “done”',
   },
-  { fields: { responseValueError: 'missing' }, expectedText: 'has no field “door”' },
-  { fields: { responseValueError: 'incomplete' }, expectedText: 'over 2 KB' },
 ])('says "$expectedText"', ({ fields, expectedText }) => {
   expect(describeResult(t, createResult(fields), button)).toContain(expectedText);
+});
+
+it.each<{ fields: Partial<LastResult>; expectedText: string }>([
+  { fields: { ...TIMEOUT, wasRequestSent: true }, expectedText: 'may have acted' },
+  { fields: { responseValueError: 'missing' }, expectedText: 'has no field “door”' },
+  { fields: { responseValueError: 'incomplete' }, expectedText: 'over 2 KB' },
+])('has the caveat "$expectedText"', ({ fields, expectedText }) => {
+  expect(describeCaveat(t, createResult(fields), button)).toContain(expectedText);
 });
 
 it('does not say that the device may have acted if nothing was sent', () => {
   const result = createResult({ ...TIMEOUT, wasRequestSent: false });
 
-  expect(describeResult(t, result, button)).not.toContain('may have acted');
+  expect(describeCaveat(t, result, button)).toBeNull();
 });
 
 it.each([

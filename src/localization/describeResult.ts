@@ -33,7 +33,8 @@ function describeHttpError(t: TFunction, result: LastResult, button: ButtonField
   return t(httpCode >= 500 ? 'result.http.serverError' : 'result.http.other');
 }
 
-function describeCause(t: TFunction, result: LastResult, button: ButtonFields): string {
+/** Returns the cause of `result` and what to try, in the user's words. */
+export function describeResult(t: TFunction, result: LastResult, button: ButtonFields): string {
   if (result.state === 'ok') {
     return t('result.ok');
   }
@@ -53,19 +54,20 @@ function describeCause(t: TFunction, result: LastResult, button: ButtonFields): 
   });
 }
 
-/** Returns the cause of `result` and what to try, in the user's words. */
-export function describeResult(t: TFunction, result: LastResult, button: ButtonFields): string {
-  const sentences = [describeCause(t, result, button)];
+/** Returns what the user must know beyond the cause, or null. */
+export function describeCaveat(
+  t: TFunction,
+  result: LastResult,
+  button: ButtonFields,
+): string | null {
   const isOutcomeUnknown = result.httpCode === null && result.wasRequestSent;
   if (isOutcomeUnknown) {
-    sentences.push(t('result.mayHaveActed'));
+    return t('result.mayHaveActed');
   }
   if (result.responseValueError) {
-    sentences.push(
-      t(`result.valueError.${result.responseValueError}`, { path: button.responseValuePath }),
-    );
+    return t(`result.valueError.${result.responseValueError}`, { path: button.responseValuePath });
   }
-  return sentences.join(' ');
+  return null;
 }
 
 /** Returns the preview text, or the placeholder of a binary body. */

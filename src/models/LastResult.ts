@@ -37,7 +37,7 @@ export interface UntrustedCertificate extends CertificateInfo {
 }
 
 export type RedirectError = 'disabled' | 'too_many' | 'insecure' | 'invalid_location';
-export type ResponseValueError = 'not_json' | 'incomplete' | 'missing';
+type ResponseValueError = 'not_json' | 'incomplete' | 'missing';
 export type RequestedAuthType = 'basic' | 'bearer' | 'digest' | 'other';
 
 export interface LastResult {

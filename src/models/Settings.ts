@@ -1,7 +1,7 @@
 export const COLOR_SCHEME_SETTINGS = ['system', 'light', 'dark'] as const;
 export const LANGUAGE_SETTINGS = ['system', 'en', 'de'] as const;
 
-export type ColorSchemeSetting = (typeof COLOR_SCHEME_SETTINGS)[number];
+type ColorSchemeSetting = (typeof COLOR_SCHEME_SETTINGS)[number];
 export type LanguageSetting = (typeof LANGUAGE_SETTINGS)[number];
 
 export interface Settings {

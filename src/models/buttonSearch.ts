@@ -1,5 +1,5 @@
 import type { ActionButton } from './ActionButton';
-import { getUrlHost } from './httpUrl';
+import { getTypedHost } from './httpUrl';
 
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 
@@ -19,7 +19,7 @@ function normalizeSearchText(text: string): string {
 export function buildSearchIndex(buttons: ActionButton[]): SearchEntry[] {
   return buttons.map((button) => ({
     button,
-    searchText: normalizeSearchText(`${button.label} ${getUrlHost(button.url)}`),
+    searchText: normalizeSearchText(`${button.label} ${getTypedHost(button.url)}`),
   }));
 }
 

@@ -12,7 +12,13 @@ const PASSWORD_PATTERN = /^([^:/?#]+:\/\/[^:/?#]*:)[^/?#]+@/;
 
 export const SECRET_MASK = '••••';
 
-export function findUrlError(text: string): UrlError | null {
+/** Returns the host name and any port as typed. It validates nothing, so it is fast. */
+export function getTypedHost(text: string): string {
+  const authority = AUTHORITY_PATTERN.exec(text)?.[1] ?? '';
+  return authority.slice(authority.lastIndexOf('@') + 1);
+}
+
+function validateUrl(text: string): URL | UrlError {
   const scheme = SCHEME_PATTERN.exec(text)?.[1]?.toLowerCase();
   if (scheme === undefined) {
     return 'url_missing_scheme';
@@ -27,16 +33,21 @@ export function findUrlError(text: string): UrlError | null {
     return 'url_invalid';
   }
   // It also reads 192.168.001.020 as octal and 192.168.1 as 192.168.0.1: each is another device.
-  const typedHostname = authority.slice(authority.lastIndexOf('@') + 1).split(':')[0];
-  if (IPV4_PATTERN.test(url.hostname) && typedHostname !== url.hostname) {
+  if (IPV4_PATTERN.test(url.hostname) && getTypedHost(text).split(':')[0] !== url.hostname) {
     return 'url_ambiguous_address';
   }
-  return null;
+  return url;
+}
+
+export function findUrlError(text: string): UrlError | null {
+  const result = validateUrl(text);
+  return typeof result === 'string' ? result : null;
 }
 
 /** Returns null unless `text` is an unambiguous http or https URL. */
 export function parseHttpUrl(text: string): URL | null {
-  return findUrlError(text) === null ? new URL(text) : null;
+  const result = validateUrl(text);
+  return typeof result === 'string' ? null : result;
 }
 
 /** Returns the host name and any port, or an empty string for an invalid URL. */

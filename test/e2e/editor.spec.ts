@@ -30,6 +30,18 @@ test('an error under Advanced opens it and takes the focus', async ({ app }) => 
   await expect(app.getField('Body')).toBeFocused();
 });
 
+test('an error below the body field is scrolled into view', async ({ app }) => {
+  const headers = [{ name: 'A', value: '1' }];
+  await app.startApp({
+    buttons: [createButton({ method: 'POST', headers, bodyType: 'json', body: '{' })],
+  });
+  await app.selectMenuItem('Lamp on', 'Edit');
+
+  await app.pressControl('Save');
+
+  await expect(app.getText('This isn’t valid JSON.')).toBeInViewport();
+});
+
 test('an error in Authentication opens that screen and takes the focus', async ({ app }) => {
   await app.startApp({ buttons: [createButton({ auth: { type: 'bearer', token: '' } })] });
   await app.selectMenuItem('Lamp on', 'Edit');

@@ -10,7 +10,13 @@ async function openLongDashboard({ app }: SceneContext) {
   await app.startApp(
     createStoredData([
       [
-        { label: LONG_LABEL, url: LONG_URL, method: 'DELETE', confirmBeforeSend: true },
+        {
+          label: LONG_LABEL,
+          url: LONG_URL,
+          method: 'DELETE',
+          responseValuePath: 'name',
+          confirmBeforeSend: true,
+        },
         { responseValue: LONG_LABEL },
         59,
       ],

@@ -26,6 +26,7 @@ export const HOME_TILES: Tile[] = [
       url: 'https://home.example/api/garage/open',
       method: 'POST',
       iconKey: 'garage-variant',
+      responseValuePath: 'door',
     },
     { responseValue: 'Opening' },
   ],

@@ -11,7 +11,7 @@ import { Overlay } from './Overlay';
 import { PillButton } from './PillButton';
 import { useOverlay } from './useOverlay';
 
-/** Two actions share a row if each label fits in about this width, and stack otherwise. */
+/** Two actions share a row if both labels fit, and stack otherwise. */
 const ACTION_MIN_WIDTH = '45%';
 
 export interface DialogAction {
@@ -70,7 +70,7 @@ export function Dialog({ iconKey, colorKey, title, message, actions, onClose }: 
                   variant={index === actions.length - 1 ? 'filled' : 'outlined'}
                   isDestructive={action.isDestructive}
                   onPress={() => runAction(action)}
-                  style={styles.action}
+                  style={[styles.action, actions.length > 2 && styles.stackedAction]}
                 />
               ))}
             </View>
@@ -101,4 +101,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { padding: spacingScale.xl, paddingTop: spacingScale.xxl, gap: spacingScale.xxl },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacingScale.md },
   action: { flexGrow: 1, minWidth: ACTION_MIN_WIDTH, maxWidth: '100%' },
+  stackedAction: { width: '100%' },
 }));

@@ -41,6 +41,9 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps) {
   const styles = useStyles();
+  const destructiveColor = isDestructive ? 'red' : undefined;
+  // A disabled row stays readable, because its subtitle says how to enable it.
+  const stateColor = isDisabled ? 'secondaryText' : destructiveColor;
   const detailText = [subtitle, value].filter(Boolean).join(', ');
 
   return (
@@ -51,17 +54,13 @@ export function ListRow({
       // The name stays the title alone, and a screen reader reads the details after it.
       accessibilityValue={{ text: detailText }}
       disabled={isDisabled}
-      style={({ pressed }) => [
-        styles.row,
-        pressed && styles.pressed,
-        isDisabled && commonStyles.disabled,
-      ]}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       {leading}
-      {icon && <Icon name={icon} color={isDestructive ? 'red' : iconColor} />}
+      {icon && <Icon name={icon} color={stateColor ?? iconColor} />}
       <View style={styles.content}>
         <View style={commonStyles.shrink}>
-          <AppText variant="rowTitle" color={isDestructive ? 'red' : 'text'}>
+          <AppText variant="rowTitle" color={stateColor ?? 'text'}>
             {title}
           </AppText>
           {subtitle ? (
@@ -76,7 +75,7 @@ export function ListRow({
           </AppText>
         ) : null}
       </View>
-      {trailing}
+      <View style={isDisabled && commonStyles.disabled}>{trailing}</View>
     </Pressable>
   );
 }

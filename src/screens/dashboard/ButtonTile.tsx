@@ -16,6 +16,7 @@ import { animationDurationMs, cornerRadius, elementSize, spacingScale } from '..
 import { StatusStrip } from './StatusStrip';
 
 const PRESSED_SCALE = 0.97;
+const NO_BREAK_SPACE = '\u00a0';
 
 export interface TileHandlers {
   onPress: (button: ActionButton) => void;
@@ -68,9 +69,10 @@ export const ButtonTile = memo(function ButtonTile({
           <AppText variant="label" numberOfLines={2}>
             {button.label}
           </AppText>
-          {result?.responseValue ? (
+          {/* The line stays while it is empty, so that a result never moves the tiles below. */}
+          {button.responseValuePath ? (
             <AppText variant="subtext" color="secondaryText" numberOfLines={1}>
-              {result.responseValue}
+              {result?.responseValue || NO_BREAK_SPACE}
             </AppText>
           ) : null}
         </View>

@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Banner } from '../../components/ui/Banner';
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { FieldLabel } from '../../components/ui/FieldLabel';
 import { FieldMessage } from '../../components/ui/FieldMessage';
@@ -36,10 +37,18 @@ export function AuthenticationScreen() {
           onSelect={typeField.onChange}
         />
         <FieldMessage
-          hint={t(`auth.hint.${type}`)}
+          hint={type === 'none' ? undefined : t(`auth.hint.${type}`)}
           error={hasHeaderConflict ? formatValidationError(t, 'auth_header_conflict') : undefined}
         />
       </View>
+      {type === 'none' && (
+        <Banner
+          icon="help-circle"
+          colorKey="blue"
+          title={t('auth.helpTitle')}
+          messages={[t('auth.helpMessage')]}
+        />
+      )}
       {(type === 'basic' || type === 'digest') && (
         <>
           <DraftField

@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 
 import { InputBox, type InputBoxProps } from '../../components/ui/InputBox';
+import { useScrollToView } from '../../components/ui/ScreenContent';
 import { useEditor, type DraftFieldName } from './EditorContext';
 
 export interface DraftInputProps extends InputBoxProps {
@@ -17,14 +18,22 @@ export function DraftInput({ name, nextName, ...inputProps }: DraftInputProps) {
   const { field, fieldState } = useController({ name });
   const { focusTarget, setFocusTarget } = useEditor();
   const isScreenFocused = useIsFocused();
+  const scrollToView = useScrollToView();
+  const isInvalid = fieldState.invalid;
   const inputRef = useRef<TextInput>(null);
 
   useEffect(() => {
-    if (focusTarget === name && isScreenFocused) {
-      inputRef.current?.focus();
-      setFocusTarget(null);
+    const input = inputRef.current;
+    if (!input || focusTarget !== name || !isScreenFocused) {
+      return;
     }
-  }, [focusTarget, name, isScreenFocused, setFocusTarget]);
+    input.focus();
+    // Focus shows only the caret, which can leave the error below a tall field off screen.
+    if (isInvalid) {
+      scrollToView(input);
+    }
+    setFocusTarget(null);
+  }, [focusTarget, name, isScreenFocused, isInvalid, scrollToView, setFocusTarget]);
 
   const nextFieldProps: Partial<InputBoxProps> | undefined = nextName && {
     enterKeyHint: 'next',
@@ -40,7 +49,7 @@ export function DraftInput({ name, nextName, ...inputProps }: DraftInputProps) {
       ref={inputRef}
       value={field.value}
       onChangeText={field.onChange}
-      isInvalid={fieldState.invalid}
+      isInvalid={isInvalid}
     />
   );
 }

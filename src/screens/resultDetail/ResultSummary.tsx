@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { STATUS_APPEARANCE } from '../../components/statusAppearance';
+import { Banner } from '../../components/ui/Banner';
 import { CenteredMessage } from '../../components/ui/CenteredMessage';
 import { IconCircle } from '../../components/ui/IconCircle';
-import { describeResult } from '../../localization/describeResult';
+import { describeCaveat, describeResult } from '../../localization/describeResult';
 import { formatStatus } from '../../localization/formatStatus';
 import type { ActionButton } from '../../models/ActionButton';
 import { getButtonStatus } from '../../models/buttonStatus';
@@ -23,6 +24,7 @@ export function ResultSummary({ button, result, isSending }: ResultSummaryProps)
   const { t } = useTranslation();
   const status = getButtonStatus(result, isSending);
   const { icon, colorKey } = STATUS_APPEARANCE[status.state];
+  const caveat = result && describeCaveat(t, result, button);
   const pendingMessage = isSending
     ? t('details.sendingMessage', { count: button.timeoutSec })
     : t('details.neverSentMessage');
@@ -36,10 +38,11 @@ export function ResultSummary({ button, result, isSending }: ResultSummaryProps)
         title={status.state === 'idle' ? t('details.neverSentTitle') : formatStatus(t, status)}
         message={result ? describeResult(t, result, button) : pendingMessage}
       />
+      {caveat ? <Banner icon="information" colorKey="amber" title={caveat} /> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingTop: spacingScale.sm },
+  summary: { paddingTop: spacingScale.sm, gap: spacingScale.xl },
 });

@@ -9,8 +9,8 @@ import { cornerRadius, elementSize, iconSize, spacingScale } from '../../../styl
 
 const SWATCH_SIZE = 32;
 const RING_WIDTH = 2;
-/** Below this window width the swatches wrap into two rows of four. */
-const MIN_SINGLE_ROW_WIDTH = COLOR_KEYS.length * elementSize.touchTarget;
+/** Below this window width, the touch targets would be under 44 wide, so they wrap to two rows. */
+const MIN_SINGLE_ROW_WIDTH = 376;
 
 interface ColorSwatchesProps {
   selectedKey: ColorKey;
@@ -52,8 +52,7 @@ export function ColorSwatches({ selectedKey, onSelect }: ColorSwatchesProps) {
 }
 
 const styles = StyleSheet.create({
-  // The touch targets extend into the page padding, so that eight fit on a common phone.
-  group: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacingScale.lg },
+  group: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacingScale.xs },
   touchTarget: { height: elementSize.touchTarget, alignItems: 'center', justifyContent: 'center' },
   quarterWidth: { width: '25%' },
   ring: {

@@ -7,13 +7,13 @@ import type { ColorKey } from '../../../models/ActionButton';
 import { formatIconName, type IconName } from '../../../models/icons';
 import { commonStyles } from '../../../styles/commonStyles';
 import { createThemedStyles } from '../../../styles/createThemedStyles';
-import { cornerRadius, elementSize, iconSize, spacingScale } from '../../../styles/tokens';
+import { cornerRadius, elementSize, iconSize } from '../../../styles/tokens';
 
-const CELL_GAP = 6;
+export const CELL_GAP = 6;
 
 interface IconGridRowProps {
   names: IconName[];
-  columnCount: number;
+  cellSize: number;
   selectedKey: string;
   colorKey: ColorKey;
   onSelect: (name: IconName) => void;
@@ -21,13 +21,14 @@ interface IconGridRowProps {
 
 export const IconGridRow = memo(function IconGridRow({
   names,
-  columnCount,
+  cellSize,
   selectedKey,
   colorKey,
   onSelect,
 }: IconGridRowProps) {
   const styles = useStyles();
   const { colors, tints } = useTheme();
+  const sizeStyle = { width: cellSize, height: cellSize };
   const selectedStyle = { borderColor: colors[colorKey], backgroundColor: tints[colorKey] };
 
   return (
@@ -42,13 +43,12 @@ export const IconGridRow = memo(function IconGridRow({
           onPress={() => onSelect(name)}
           style={({ pressed }) => [
             styles.cell,
-            { width: `${100 / columnCount}%` },
+            sizeStyle,
+            name === selectedKey && selectedStyle,
             pressed && commonStyles.pressed,
           ]}
         >
-          <View style={[styles.frame, name === selectedKey && selectedStyle]}>
-            <Icon name={name} color={name === selectedKey ? colorKey : 'text'} size={iconSize.xl} />
-          </View>
+          <Icon name={name} color={name === selectedKey ? colorKey : 'text'} size={iconSize.xl} />
         </Pressable>
       ))}
     </View>
@@ -56,10 +56,8 @@ export const IconGridRow = memo(function IconGridRow({
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', marginHorizontal: -CELL_GAP / 2 },
-  cell: { padding: CELL_GAP / 2 },
-  frame: {
-    height: elementSize.touchTarget + spacingScale.xs,
+  row: { flexDirection: 'row', gap: CELL_GAP, paddingBottom: CELL_GAP },
+  cell: {
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: elementSize.border,

@@ -1,38 +1,26 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
-import { FieldLabel } from '../../../components/ui/FieldLabel';
-import { NoMatchView } from '../../../components/NoMatchView';
 import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { SearchBox } from '../../../components/ui/SearchBox';
 import type { IconName } from '../../../models/icons';
 import { useEditorNavigation } from '../../../navigation/routes';
-import { elementSize, spacingScale } from '../../../styles/tokens';
+import { spacingScale } from '../../../styles/tokens';
 import { useDraftForm } from '../EditorContext';
 import { ColorSwatches } from './ColorSwatches';
-import { IconGridRow } from './IconGridRow';
-import { buildIconList, type IconListItem } from './iconSections';
-
-const MIN_COLUMN_WIDTH = elementSize.touchTarget + spacingScale.sm;
+import { IconGrid } from './IconGrid';
 
 export function IconPickerScreen() {
   const { t } = useTranslation();
   const navigation = useEditorNavigation();
-  const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
   const { control, setValue } = useDraftForm();
   const [iconKey, colorKey] = useWatch({ control, name: ['iconKey', 'colorKey'] });
   const [query, setQuery] = useState('');
-  const listRef = useRef<FlashListRef<IconListItem>>(null);
-
-  const gridWidth = width - insets.left - insets.right - 2 * spacingScale.lg;
-  const columnCount = Math.floor(gridWidth / MIN_COLUMN_WIDTH);
-  const items = useMemo(() => buildIconList(query, columnCount), [query, columnCount]);
+  // The grid renders after the typed character, so that it never delays typing.
+  const deferredQuery = useDeferredValue(query);
 
   const selectIcon = useCallback(
     (name: IconName) => {
@@ -42,57 +30,22 @@ export function IconPickerScreen() {
     [navigation, setValue],
   );
 
-  function changeQuery(newQuery: string) {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    setQuery(newQuery);
-  }
-
-  function renderItem({ item }: { item: IconListItem }) {
-    return item.type === 'title' ? (
-      <View style={styles.title}>
-        <FieldLabel variant="sectionTitle" text={t(`iconPicker.group.${item.group}`)} />
-      </View>
-    ) : (
-      <IconGridRow
-        names={item.names}
-        columnCount={columnCount}
-        selectedKey={iconKey}
-        colorKey={colorKey}
-        onSelect={selectIcon}
-      />
-    );
-  }
-
   return (
     <Screen>
       <ScreenHeader title={t('iconPicker.title')} onBack={() => navigation.popTo('Form')} />
       <View style={styles.controls}>
-        <SearchBox label={t('iconPicker.search')} query={query} onChangeQuery={changeQuery} />
+        <SearchBox label={t('iconPicker.search')} query={query} onChangeQuery={setQuery} />
         <ColorSwatches
           selectedKey={colorKey}
           onSelect={(key) => setValue('colorKey', key, { shouldDirty: true })}
         />
       </View>
-      {items.length === 0 ? (
-        <NoMatchView
-          title={t('iconPicker.noMatchTitle')}
-          message={t('iconPicker.noMatchMessage')}
-        />
-      ) : (
-        <FlashList
-          ref={listRef}
-          data={items}
-          renderItem={renderItem}
-          getItemType={(item) => item.type}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={{
-            paddingHorizontal: spacingScale.lg,
-            paddingBottom: insets.bottom + spacingScale.lg,
-          }}
-        />
-      )}
+      <IconGrid
+        query={deferredQuery}
+        selectedKey={iconKey}
+        colorKey={colorKey}
+        onSelect={selectIcon}
+      />
     </Screen>
   );
 }
@@ -104,5 +57,4 @@ const styles = StyleSheet.create({
     paddingTop: spacingScale.lg,
     paddingBottom: spacingScale.xs,
   },
-  title: { paddingVertical: spacingScale.sm },
 });

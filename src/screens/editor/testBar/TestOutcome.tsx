@@ -4,7 +4,11 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { ReviewCertificateButton } from '../../../components/ReviewCertificateButton';
 import { AppText } from '../../../components/ui/AppText';
 import { CodeBox } from '../../../components/ui/CodeBox';
-import { describeResult, formatResponseBody } from '../../../localization/describeResult';
+import {
+  describeCaveat,
+  describeResult,
+  formatResponseBody,
+} from '../../../localization/describeResult';
 import { commonStyles } from '../../../styles/commonStyles';
 import { useDraftCertificate } from '../useDraftCertificate';
 import type { FinishedTest } from './useTestRun';
@@ -18,8 +22,9 @@ export function TestOutcome({ fields, result }: FinishedTest) {
   const { height } = useWindowDimensions();
   const { trustedCertificate, changeTrust } = useDraftCertificate();
   const bodyText = formatResponseBody(t, result).trim();
-  const needsExplanation = result.state !== 'ok' || result.responseValueError !== undefined;
-  if (!needsExplanation && !bodyText && !result.redirectUrl) {
+  const isFailure = result.state !== 'ok';
+  const caveat = describeCaveat(t, result, fields);
+  if (!isFailure && !caveat && !bodyText && !result.redirectUrl) {
     return null;
   }
 
@@ -28,11 +33,16 @@ export function TestOutcome({ fields, result }: FinishedTest) {
       style={{ maxHeight: height * MAX_WINDOW_HEIGHT_RATIO }}
       contentContainerStyle={commonStyles.group}
     >
-      {needsExplanation && (
+      {isFailure && (
         <AppText variant="subtext">
           {describeResult(t, result, { ...fields, trustedCertificate })}
         </AppText>
       )}
+      {caveat ? (
+        <AppText variant="subtext" color="amber">
+          {caveat}
+        </AppText>
+      ) : null}
       {result.redirectUrl ? (
         <AppText variant="subtext" color="secondaryText">
           {t('result.redirectTarget')} <AppText variant="code">{result.redirectUrl}</AppText>
