@@ -63,6 +63,7 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  { files: ['bench/pageProbe.js'], languageOptions: { globals: globals.browser } },
   { files: TEST_FILES, extends: [jest.configs['flat/recommended']] },
   {
     files: ['src/**'],
