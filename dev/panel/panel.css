@@ -76,7 +76,7 @@ label {
 }
 code {
   font: 12px/20px JetBrainsMono-Medium;
-  font-variant-ligatures: none;
+
   overflow-wrap: anywhere;
 }
 

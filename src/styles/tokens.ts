@@ -37,7 +37,6 @@ export const FLOATING_SHADOW = '0 4px 12px rgba(0, 0, 0, 0.2)';
 export const MAX_BAR_FONT_SCALE = 1.3;
 
 // Each weight is a family of its own, because Android resolves an asset font by its file name.
-// Contextual alternates are off for code, so that `://` and `!=` show as typed.
 export const textStyles = {
   heading1: { fontFamily: 'Inter-ExtraBold', fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
   heading2: { fontFamily: 'Inter-Bold', fontSize: 18, lineHeight: 24 },
@@ -59,7 +58,6 @@ export const textStyles = {
     fontFamily: 'JetBrainsMono-Medium',
     fontSize: 13,
     lineHeight: 20,
-    fontVariant: ['no-contextual'],
   },
   badge: { fontFamily: 'JetBrainsMono-Medium', fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;

@@ -26,7 +26,7 @@ export function Banner({ icon, colorKey, title, messages, actions, onDismiss }: 
   return (
     <View
       role="alert"
-      aria-live="polite"
+      collapsable={false}
       style={[styles.banner, { backgroundColor: tints[colorKey] }]}
     >
       <Icon name={icon} color={colorKey} size={iconSize.md} />

@@ -25,7 +25,7 @@ export function ChipGroup<Option extends string>({
 }: ChipGroupProps<Option>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role="radiogroup" collapsable={false} aria-label={label} style={styles.group}>
       {options.map((option) => {
         const isSelected = option === selectedOption;
         return (

@@ -50,7 +50,11 @@ export function Dialog({ iconKey, colorKey, title, message, actions, onClose }: 
     <Overlay controller={controller} label={title}>
       <View style={[styles.position, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <Animated.View style={[styles.dialog, { opacity: controller.progress }]}>
-          <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <CenteredMessage
               illustration={
                 <IconCircle

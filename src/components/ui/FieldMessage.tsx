@@ -14,7 +14,7 @@ interface FieldMessageProps {
 export function FieldMessage({ error, hint }: FieldMessageProps) {
   if (error) {
     return (
-      <View role="alert" aria-live="polite" style={styles.error}>
+      <View accessible role="alert" style={styles.error}>
         <Icon name="alert-circle" color="red" size={iconSize.sm} />
         <AppText variant="footnote" color="red" style={commonStyles.shrink}>
           {error}

@@ -1,5 +1,12 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import type { IconName } from '../../models/icons';
@@ -10,8 +17,9 @@ import { Icon } from './Icon';
 const MULTILINE_MIN_HEIGHT = 116;
 const MULTILINE_MAX_HEIGHT = 240;
 
-// On iOS, `spellCheck: false` also disables smart quotes and dashes.
 const CODE_INPUT_PROPS: TextInputProps = {
+  // The only iOS keyboard that types straight quotes and plain dashes.
+  keyboardType: Platform.OS === 'ios' ? 'ascii-capable' : undefined,
   autoCapitalize: 'none',
   autoComplete: 'off',
   autoCorrect: false,

@@ -27,7 +27,7 @@ export function OptionSheet<Option>({
   const controller = useOverlay(onClose);
   return (
     <BottomSheet isMenu controller={controller} title={title}>
-      <View role="radiogroup" aria-label={title}>
+      <View role="radiogroup" collapsable={false} aria-label={title}>
         {options.map((option, index) => {
           const isSelected = option === selectedOption;
           return (

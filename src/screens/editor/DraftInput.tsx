@@ -23,16 +23,19 @@ export function DraftInput({ name, nextName, ...inputProps }: DraftInputProps) {
   const inputRef = useRef<TextInput>(null);
 
   useEffect(() => {
-    const input = inputRef.current;
-    if (!input || focusTarget !== name || !isScreenFocused) {
-      return;
+    if (focusTarget !== name || !isScreenFocused) {
+      return undefined;
     }
-    input.focus();
-    // Focus shows only the caret, which can leave the error below a tall field off screen.
-    if (isInvalid) {
-      scrollToView(input);
-    }
-    setFocusTarget(null);
+    // Android runs a focus or scroll command before it mounts the views of the same frame.
+    const frameId = requestAnimationFrame(() => {
+      inputRef.current?.focus();
+      // Focus shows only the caret, which can leave the error below a tall field off screen.
+      if (isInvalid && inputRef.current) {
+        scrollToView(inputRef.current);
+      }
+      setFocusTarget(null);
+    });
+    return () => cancelAnimationFrame(frameId);
   }, [focusTarget, name, isScreenFocused, isInvalid, scrollToView, setFocusTarget]);
 
   const nextFieldProps: Partial<InputBoxProps> | undefined = nextName && {

@@ -1,3 +1,8 @@
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { formatValidationError } from '../../localization/formatValidationError';
+import type { ValidationCode } from '../../models/buttonSchema';
 import { useEditorNavigation, type EditorParamList } from '../../navigation/routes';
 import { useDraftForm, useEditor, type DraftFieldName } from './EditorContext';
 
@@ -32,6 +37,7 @@ function listFieldLocations(headerCount: number): FieldLocation[] {
 
 /** Returns a function that shows and focuses the first invalid field. */
 export function useRevealError(): () => void {
+  const { t } = useTranslation();
   const navigation = useEditorNavigation();
   const form = useDraftForm();
   const { setIsAdvancedOpen, setFocusTarget } = useEditor();
@@ -48,5 +54,7 @@ export function useRevealError(): () => void {
     }
     navigation.navigate(location.screen, undefined, { pop: true });
     setFocusTarget(location.name);
+    const code = form.getFieldState(location.name).error?.message as ValidationCode;
+    AccessibilityInfo.announceForAccessibility(formatValidationError(t, code));
   };
 }

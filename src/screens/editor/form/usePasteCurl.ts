@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import type { BannerProps } from '../../../components/ui/Banner';
 import { useServices } from '../../../contexts/ServicesContext';
@@ -21,8 +21,15 @@ export function usePasteCurl() {
   const [feedback, setFeedback] = useState<BannerProps | null>(null);
   const [unconfirmedPaste, setUnconfirmedPaste] = useState<PastedRequest | null>(null);
 
+  function showFeedback(banner: BannerProps) {
+    setFeedback(banner);
+    AccessibilityInfo.announceForAccessibility(
+      [banner.title, ...(banner.messages ?? [])].join(' '),
+    );
+  }
+
   function showError(message: string) {
-    setFeedback({
+    showFeedback({
       icon: 'alert-circle',
       colorKey: 'red',
       title: t('curl.errorTitle'),
@@ -34,7 +41,7 @@ export function usePasteCurl() {
     const messages = notices.map((notice) =>
       formatCurlNotice(t, notice, sender.supportsCertificateTrust),
     );
-    setFeedback(
+    showFeedback(
       messages.length > 0
         ? { icon: 'information', colorKey: 'amber', title: t('curl.noticeTitle'), messages }
         : { icon: 'check-circle', colorKey: 'green', title: t('curl.pasted') },

@@ -23,7 +23,12 @@ export function ColorSwatches({ selectedKey, onSelect }: ColorSwatchesProps) {
   const isSingleRow = useWindowDimensions().width >= MIN_SINGLE_ROW_WIDTH;
 
   return (
-    <View role="radiogroup" aria-label={t('iconPicker.color')} style={styles.group}>
+    <View
+      role="radiogroup"
+      collapsable={false}
+      aria-label={t('iconPicker.color')}
+      style={styles.group}
+    >
       {COLOR_KEYS.map((colorKey) => {
         const isSelected = colorKey === selectedKey;
         return (

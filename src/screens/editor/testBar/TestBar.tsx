@@ -9,7 +9,7 @@ import { PillButton } from '../../../components/ui/PillButton';
 import { ScreenFooter } from '../../../components/ui/ScreenFooter';
 import type { ButtonFields } from '../../../models/ActionButton';
 import { getButtonStatus } from '../../../models/buttonStatus';
-import { spacingScale } from '../../../styles/tokens';
+import { MAX_BAR_FONT_SCALE, spacingScale } from '../../../styles/tokens';
 import { useDraftForm, useEditor } from '../EditorContext';
 import { useDraftCertificate } from '../useDraftCertificate';
 import { useRevealError } from '../useRevealError';
@@ -51,7 +51,12 @@ export function TestBar() {
           {test || isSending ? (
             <StatusLabel isLarge status={getButtonStatus(test?.result, isSending)} />
           ) : (
-            <AppText variant="subtext" color="secondaryText" numberOfLines={3} style={styles.hint}>
+            <AppText
+              variant="subtext"
+              color="secondaryText"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={styles.hint}
+            >
               {t('editor.testHint')}
             </AppText>
           )}

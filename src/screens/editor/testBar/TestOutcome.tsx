@@ -30,6 +30,7 @@ export function TestOutcome({ fields, result }: FinishedTest) {
 
   return (
     <ScrollView
+      keyboardShouldPersistTaps="handled"
       style={{ maxHeight: height * MAX_WINDOW_HEIGHT_RATIO }}
       contentContainerStyle={commonStyles.group}
     >
