@@ -26,9 +26,12 @@ export function CarScreen({ snapshot, onPress }: CarScreenProps) {
     }
   }
 
-  function confirmRow({ buttonId }: CarRow) {
+  function confirmRow({ buttonId, confirmMessage }: CarRow) {
     setUnconfirmedRow(null);
-    onPress({ buttonId, isConfirmed: true });
+    // After an edit on the phone, the question on screen may name another button.
+    if (rows.some((row) => row.buttonId === buttonId && row.confirmMessage === confirmMessage)) {
+      onPress({ buttonId, isConfirmed: true });
+    }
   }
 
   if (unconfirmedRow) {

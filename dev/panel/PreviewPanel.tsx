@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 
+import { createActionButton } from '../../src/models/createActionButton';
 import { importButtons } from '../../src/store/backupThunks';
-import { createActionButton } from '../../src/store/buttonThunks';
+
 import type { AppStore } from '../../src/store/createAppStore';
 import { createSampleFields, type StubUrls } from '../sampleButtons';
 import { STUB_URLS_PATH } from '../server/previewProtocol';

@@ -1,4 +1,4 @@
-import { delMany, getMany, setMany } from 'idb-keyval';
+import { createStore, delMany, getMany, promisifyRequest } from 'idb-keyval';
 
 import type {
   ClipboardService,
@@ -12,14 +12,22 @@ const USES_24_HOUR_CLOCK = !new Intl.DateTimeFormat(undefined, {
   hour: 'numeric',
 }).resolvedOptions().hour12;
 
+const withStore = createStore('hooktile', 'rows');
+
 /** IndexedDB, because localStorage holds only about 5 MB and has no transactions. */
 export const indexedDbStorage: KeyValueStorage = {
   async getItems(keys) {
-    const values = await getMany<string | undefined>(keys);
+    const values = await getMany<string | undefined>(keys, withStore);
     return Object.fromEntries(keys.map((key, index) => [key, values[index] ?? null]));
   },
-  setItems: (items) => setMany(Object.entries(items)),
-  removeItems: (keys) => delMany(keys),
+  setItems: (items) =>
+    withStore('readwrite', (store) => {
+      Object.entries(items).forEach(([key, text]) => store.put(text, key));
+      // An automatic commit needs the page to stay open, so an immediate reload would abort it.
+      store.transaction.commit();
+      return promisifyRequest(store.transaction);
+    }),
+  removeItems: (keys) => delMany(keys, withStore),
 };
 
 export const browserClipboardService: ClipboardService = {

@@ -5,7 +5,12 @@ import { createI18n } from './i18n';
 
 const { t } = createI18n('en');
 const button = createButton({ expectedResponseText: 'done', responseValuePath: 'door' });
-const TIMEOUT: Partial<LastResult> = { state: 'timeout', failureReason: 'timeout', httpCode: null };
+const TIMEOUT: Partial<LastResult> = {
+  state: 'timeout',
+  failureReason: 'timeout',
+  httpCode: null,
+  durationMs: 15_004,
+};
 
 it.each<{ fields: Partial<LastResult>; expectedText: string }>([
   { fields: TIMEOUT, expectedText: 'didn’t answer within 15 seconds' },
@@ -31,6 +36,15 @@ it.each<{ fields: Partial<LastResult>; expectedText: string }>([
   { fields: { responseValueError: 'incomplete' }, expectedText: 'over 2 KB' },
 ])('has the caveat "$expectedText"', ({ fields, expectedText }) => {
   expect(describeCaveat(t, createResult(fields), button)).toContain(expectedText);
+});
+
+it.each([
+  { name: 'the URL', fields: { url: 'http://admin:wrong@lamp.example/' } },
+  { name: 'a header', fields: { headers: [{ name: 'Authorization', value: 'Basic abc' }] } },
+])('reports a 401 as a refused login if the credentials are in $name', ({ fields }) => {
+  const result = createResult({ state: 'http_error', httpCode: 401, requestedAuthType: 'basic' });
+
+  expect(describeResult(t, result, createButton(fields))).toContain('refused the login');
 });
 
 it('does not say that the device may have acted if nothing was sent', () => {

@@ -1,21 +1,27 @@
 import type { TFunction } from 'i18next';
 
 import type { ButtonFields } from '../models/ActionButton';
+import { findHeaderValue } from '../models/httpHeaders';
+import { parseHttpUrl } from '../models/httpUrl';
 import type { LastResult } from '../models/LastResult';
+import { selectCredentials } from '../services/http/credentials';
 
 const DESCRIBED_HTTP_CODES = [400, 403, 404, 405, 429, 503] as const;
 
 function describeUnauthorized(t: TFunction, result: LastResult, button: ButtonFields): string {
   const { requestedAuthType } = result;
+  if (findHeaderValue(button.headers, 'Authorization') !== undefined) {
+    return t('result.unauthorized.refused');
+  }
   if (requestedAuthType === 'other') {
     return t('result.unauthorized.unsupported');
   }
-  if (requestedAuthType && requestedAuthType !== button.auth.type) {
+  const url = parseHttpUrl(button.url);
+  const usedType = url ? selectCredentials(button, url).type : 'none';
+  if (requestedAuthType && requestedAuthType !== usedType) {
     return t('result.unauthorized.requested', { authType: t(`auth.type.${requestedAuthType}`) });
   }
-  return t(
-    button.auth.type === 'none' ? 'result.unauthorized.unknown' : 'result.unauthorized.refused',
-  );
+  return t(usedType === 'none' ? 'result.unauthorized.unknown' : 'result.unauthorized.refused');
 }
 
 function describeHttpError(t: TFunction, result: LastResult, button: ButtonFields): string {
@@ -49,7 +55,8 @@ export function describeResult(t: TFunction, result: LastResult, button: ButtonF
     return t(hasChanged ? 'result.certificate.changed' : 'result.certificate.untrusted');
   }
   return t(`result.failure.${result.failureReason ?? 'io'}`, {
-    count: button.timeoutSec,
+    // The button's timeout may have been edited since.
+    count: Math.round(result.durationMs / 1000),
     expectedText: button.expectedResponseText,
   });
 }

@@ -27,6 +27,12 @@ it('drops the body text for the body type none', () => {
   expect(parseDraft({ bodyType: 'none', body: 'on' }).data?.body).toBeNull();
 });
 
+it('rejects an empty JSON body', () => {
+  const { error } = parseDraft({ method: 'POST', bodyType: 'json', body: '' });
+
+  expect(error?.issues[0]?.message).toBe('body_invalid_json');
+});
+
 it('drops the secrets of the other authentication types', () => {
   const auth = { type: 'bearer', token: 'abc', username: 'admin', password: 'secret' } as const;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Authentication, AuthType, ButtonFields, HttpHeader } from './ActionButton';
+import type { Authentication, AuthType, BodyType, ButtonFields, HttpHeader } from './ActionButton';
 import { buttonFieldsSchema } from './buttonSchema';
 import type { TrustChange } from './certificateTrust';
 
@@ -69,6 +69,14 @@ function convertAuthDraft({
   }
 }
 
+/** An empty JSON body stays a string, so that the JSON rule rejects it. */
+function convertBodyDraft(bodyType: BodyType, body: string): string | null {
+  if (bodyType === 'none') {
+    return null;
+  }
+  return bodyType === 'json' ? body : body || null;
+}
+
 export function isBlankHeader({ name, value }: HttpHeader): boolean {
   return name.trim() === '' && value.trim() === '';
 }
@@ -83,7 +91,7 @@ export function convertDraft({ trustChange, ...draft }: ButtonDraft): ButtonFiel
   return {
     ...draft,
     headers: dropTrailingBlankHeaders(draft.headers),
-    body: draft.bodyType === 'none' || draft.body === '' ? null : draft.body,
+    body: convertBodyDraft(draft.bodyType, draft.body),
     timeoutSec: parseTimeoutText(draft.timeoutSec),
     auth: convertAuthDraft(draft.auth),
     trustedCertificate: null,

@@ -9,6 +9,7 @@ function parseFields(overrides: Partial<ButtonFields>) {
 it.each<{ expectedCode: string; fields: Partial<ButtonFields> }>([
   { expectedCode: 'label_required', fields: { label: '  ' } },
   { expectedCode: 'label_too_long', fields: { label: 'a'.repeat(41) } },
+  { expectedCode: 'control_character', fields: { label: 'a\nb' } },
   { expectedCode: 'url_required', fields: { url: '' } },
   { expectedCode: 'url_too_long', fields: { url: `http://h/${'a'.repeat(2040)}` } },
   { expectedCode: 'url_unsupported_scheme', fields: { url: 'ftp://x' } },

@@ -150,11 +150,11 @@ const trustedCertificateSchema = z.strictObject({
 });
 
 function findBodyError({ method, bodyType, body }: ButtonFields): ValidationCode | null {
-  if (!body) {
+  if (body === null) {
     return null;
   }
   if (bodyType === 'none') {
-    return 'body_without_type';
+    return body === '' ? null : 'body_without_type';
   }
   const isSentAsJson = bodyType === 'json' && allowsRequestBody(method);
   return isSentAsJson && !isValidJson(body) ? 'body_invalid_json' : null;
@@ -174,7 +174,7 @@ function checkRelatedFields(fields: ButtonFields, context: z.RefinementCtx): voi
 /** The field rules, shared by the editor, backup import and cURL import. */
 export const buttonFieldsSchema = z
   .strictObject({
-    label: labelSchema,
+    label: rejectControlCharacters(labelSchema),
     url: urlSchema,
     method: z.enum(HTTP_METHODS),
     iconKey: boundedTextSchema,

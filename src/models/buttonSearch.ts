@@ -3,6 +3,9 @@ import { getTypedHost } from './httpUrl';
 
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 
+/** Letters that Unicode does not decompose into a base letter and a mark. */
+const BASE_LETTERS: Record<string, string> = { ß: 'ss', ø: 'o', ł: 'l', đ: 'd' };
+
 export interface SearchEntry {
   button: ActionButton;
   searchText: string;
@@ -13,7 +16,7 @@ function normalizeSearchText(text: string): string {
     .normalize('NFD')
     .replace(COMBINING_MARK_PATTERN, '')
     .toLowerCase()
-    .replace(/ß/g, 'ss');
+    .replace(/[ßøłđ]/g, (letter) => BASE_LETTERS[letter] ?? letter);
 }
 
 export function buildSearchIndex(buttons: ActionButton[]): SearchEntry[] {

@@ -8,9 +8,6 @@ export type UrlError =
 const SCHEME_PATTERN = /^([a-z][a-z\d+.-]*):\//i;
 const AUTHORITY_PATTERN = /^https?:\/\/([^/?#]+)/i;
 const IPV4_PATTERN = /^\d+\.\d+\.\d+\.\d+$/;
-const PASSWORD_PATTERN = /^([^:/?#]+:\/\/[^:/?#]*:)[^/?#]+@/;
-
-export const SECRET_MASK = '••••';
 
 /** Returns the host name and any port as typed. It validates nothing, so it is fast. */
 export function getTypedHost(text: string): string {
@@ -57,10 +54,6 @@ export function getUrlHost(text: string): string {
 
 export function getUrlOrigin(text: string): string | null {
   return parseHttpUrl(text)?.origin ?? null;
-}
-
-export function maskUrlPassword(text: string): string {
-  return text.replace(PASSWORD_PATTERN, `$1${SECRET_MASK}@`);
 }
 
 /** Unlike decodeURIComponent, this keeps a literal `%`, as in the password `100%`. */

@@ -7,11 +7,14 @@ import { truncateText } from './text';
 export type PastedRequest = Exclude<CurlParseResult, { kind: 'error' }>;
 
 /** Uses the host name only, because a path can be a secret and the label shows in the car. */
-function suggestLabel(draft: ButtonDraft, url: string): string {
-  if (draft.label.trim() !== '') {
-    return draft.label;
-  }
+function suggestLabel(url: string): string {
   return truncateText(parseHttpUrl(url)?.hostname ?? '', MAX_LABEL_LENGTH);
+}
+
+/** Keeps a label that the user typed, and replaces one that an earlier paste suggested. */
+function chooseLabel(draft: ButtonDraft, url: string): string {
+  const isTyped = draft.label.trim() !== '' && draft.label !== suggestLabel(draft.url);
+  return isTyped ? draft.label : suggestLabel(url);
 }
 
 export function wouldOverwriteInput(draft: ButtonDraft, pasted: PastedRequest): boolean {
@@ -25,13 +28,13 @@ export function wouldOverwriteInput(draft: ButtonDraft, pasted: PastedRequest): 
 
 export function pasteIntoDraft(draft: ButtonDraft, pasted: PastedRequest): ButtonDraft {
   if (pasted.kind === 'url') {
-    return { ...draft, url: pasted.url, label: suggestLabel(draft, pasted.url) };
+    return { ...draft, url: pasted.url, label: chooseLabel(draft, pasted.url) };
   }
   const { body, auth, timeoutSec, ...otherFields } = pasted.request;
   return {
     ...draft,
     ...otherFields,
-    label: suggestLabel(draft, otherFields.url),
+    label: chooseLabel(draft, otherFields.url),
     body: body ?? '',
     auth: createAuthDraft(auth),
     timeoutSec: timeoutSec === null ? draft.timeoutSec : String(timeoutSec),

@@ -162,6 +162,17 @@ describe('certificate trust', () => {
     expect(getCertificates(store)).toEqual([null, null]);
   });
 
+  it('is removed from the other buttons even if the edited one then moves away', async () => {
+    const buttons = ['A', 'B'].map((id) =>
+      createButton({ id, url, trustedCertificate: certificate }),
+    );
+    const { store } = await startStore({ buttons });
+
+    saveFields(store, 'A', { url: 'https://other.example/' }, { origin, sha256Fingerprint: null });
+
+    expect(getCertificates(store)).toEqual([null, null]);
+  });
+
   it('is dropped from a button that moves to another origin', async () => {
     const { store } = await startStore({
       buttons: [createButton({ url, trustedCertificate: certificate })],

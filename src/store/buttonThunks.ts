@@ -1,10 +1,9 @@
-import { v4 as createUuid } from 'uuid';
-
-import type { ActionButton, ButtonFields } from '../models/ActionButton';
+import type { ButtonFields } from '../models/ActionButton';
 import { resolveTrustedCertificate, type TrustChange } from '../models/certificateTrust';
+import { createActionButton } from '../models/createActionButton';
 import { getUrlOrigin } from '../models/httpUrl';
 import { createCopyLabel } from '../models/ordering';
-import { hasSameRequest } from '../models/requestIdentity';
+import { hasSameRequest, hasSameResponseChecks } from '../models/requestIdentity';
 import {
   changeCertificateTrust,
   insertButtons,
@@ -13,11 +12,6 @@ import {
 } from './buttonsSlice';
 import { selectButton, selectButtons } from './selectors';
 import type { AppThunk } from './types';
-
-export function createActionButton(fields: ButtonFields): ActionButton {
-  const now = new Date().toISOString();
-  return { ...fields, id: createUuid(), position: 0, createdAt: now, updatedAt: now };
-}
 
 /** Updates the button with `buttonId`, or appends a new one if `buttonId` is undefined. */
 export function saveButton({
@@ -43,12 +37,18 @@ export function saveButton({
     if (savedButton) {
       const updatedAt = new Date().toISOString();
       const button = { ...savedButton, ...fields, trustedCertificate, updatedAt };
-      dispatch(replaceButton({ button, hasRequestChanged: !hasSameRequest(savedButton, button) }));
+      const isResultOutdated =
+        !hasSameRequest(savedButton, button) || !hasSameResponseChecks(savedButton, button);
+      dispatch(replaceButton({ button, isResultOutdated }));
     } else {
       const button = createActionButton({ ...fields, trustedCertificate });
       dispatch(insertButtons({ index: buttons.length, buttons: [button] }));
     }
-    if (trustChange?.origin === getUrlOrigin(url)) {
+    // A removal always applies. New trust does not if the URL has since moved to another origin.
+    if (
+      trustChange &&
+      (trustChange.sha256Fingerprint === null || trustChange.origin === getUrlOrigin(url))
+    ) {
       dispatch(changeCertificateTrust(trustChange));
     }
   };

@@ -27,7 +27,7 @@ const buttonsSlice = createSlice({
     },
     replaceButton(
       state,
-      action: PayloadAction<{ button: ActionButton; hasRequestChanged: boolean }>,
+      action: PayloadAction<{ button: ActionButton; isResultOutdated: boolean }>,
     ) {
       const { button } = action.payload;
       state.items = getItems(state).map((item) => (item.id === button.id ? button : item));

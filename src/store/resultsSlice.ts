@@ -23,7 +23,7 @@ const resultsSlice = createSlice({
         delete state.byButtonId[buttonId];
       })
       .addCase(replaceButton, (state, { payload }) => {
-        if (payload.hasRequestChanged) {
+        if (payload.isResultOutdated) {
           delete state.byButtonId[payload.button.id];
         }
       })

@@ -78,9 +78,12 @@ describe('a request in flight', () => {
     expect(result).toBeUndefined();
   });
 
-  it('keeps the result after only the label is edited', async () => {
-    const result = await changeWhileSending((store) => editButton(store, { label: 'Renamed' }));
+  it.each([{ label: 'Renamed' }, { timeoutSec: 60 }])(
+    'keeps the result after the edit %j',
+    async (fields) => {
+      const result = await changeWhileSending((store) => editButton(store, fields));
 
-    expect(result?.state).toBe('ok');
-  });
+      expect(result?.state).toBe('ok');
+    },
+  );
 });

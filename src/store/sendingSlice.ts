@@ -25,7 +25,7 @@ const sendingSlice = createSlice({
         delete state[buttonId];
       })
       .addCase(replaceButton, (state, { payload }) => {
-        if (payload.hasRequestChanged) {
+        if (payload.isResultOutdated) {
           delete state[payload.button.id];
         }
       })

@@ -30,6 +30,9 @@ export const iconSize = { xs: 14, sm: 16, md: 20, lg: 24, xl: 28 } as const;
 
 export const animationDurationMs = { press: 90, fade: 200, overlay: 200 } as const;
 
+/** Two taps closer together than this count as one double tap. */
+export const DOUBLE_TAP_TIMEOUT_MS = 350;
+
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.45;
 export const FLOATING_SHADOW = '0 4px 12px rgba(0, 0, 0, 0.2)';

@@ -18,14 +18,14 @@ test('a dragged order survives a restart', async ({ app }) => {
   await expect(app.getTiles()).toHaveText([/GETC/, /GETA/, /GETB/]);
 });
 
-test('dragging to the edge scrolls the reorder list', async ({ app }) => {
+test('dragging to the edge scrolls the reorder list to its end', async ({ app }) => {
   await app.startApp({ buttons: createButtons(...createLabels(40)) });
   await app.pressControl('Reorder');
   const tabBarBox = await app.phone.getByRole('tablist').boundingBox();
 
   await app.startDrag('Drag Button 0', (tabBarBox?.y ?? 0) - 10);
 
-  await expect(app.getControl('Button 20')).toBeInViewport();
+  await expect(app.getControl('Button 39')).toBeInViewport();
 });
 
 test('Duplicate inserts the copy after the original', async ({ app }) => {
@@ -54,6 +54,17 @@ test('Search ignores case and accents', async ({ app }) => {
   await app.getField('Search by label or host').fill('KUCHE');
 
   await expect(app.getTiles()).toHaveText([/Küche/]);
+});
+
+test('the dark theme survives a restart', async ({ app }) => {
+  await app.startApp();
+  await app.pressControl('Settings', 'tab');
+  await app.pressControl('Theme');
+  await app.pressControl('Dark', 'radio');
+
+  await app.startApp();
+
+  await expect(app.phone.getByRole('tablist')).toHaveCSS('background-color', 'rgb(0, 0, 0)');
 });
 
 test('the grid mounts at most 40 of 5,000 tiles', async ({ app }) => {

@@ -90,13 +90,31 @@ test('a stored ftp URL shows Invalid URL', async ({ app }) => {
   await expect(app.getTile('Lamp on')).toContainText('Invalid URL');
 });
 
-test('a double tap sends one request', async ({ app, stub }) => {
+test('a second tap while sending is ignored', async ({ app, stub }) => {
   await app.startApp({ buttons: [createButton({ url: `${stub.url}/delay/1500` })] });
 
   await app.getTile('Lamp on').dblclick();
 
   await expect(app.getTile('Lamp on')).toContainText('OK 200');
   expect(stub.requests).toHaveLength(1);
+});
+
+test('a tap on Send while the confirm dialog is appearing is ignored', async ({
+  app,
+  page,
+  stub,
+}) => {
+  const url = `${stub.url}/status/200`;
+  await page.clock.install();
+  await app.startApp({ buttons: [createButton({ url, confirmBeforeSend: true })] });
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await app.getTile('Lamp on').click();
+
+  await app.getControl('Send').click({ force: true });
+
+  await page.clock.resume();
+  await app.pressControl('Cancel');
+  expect(stub.requests).toEqual([]);
 });
 
 for (const { action, expectedStatus, expectedCount } of [

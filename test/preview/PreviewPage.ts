@@ -5,10 +5,20 @@ import { expect, type FrameLocator, type Locator, type Page } from '@playwright/
 import { seedStorage, type StoredData } from '../seedStorage';
 
 const LONG_PRESS_MS = 700;
+const DRAG_STEP_COUNT = 20;
+const DRAG_STEP_SEC = 0.01;
 const BLANK_PAGE_PATH = '/blank';
 const START_TIMEOUT_MS = 100_000;
 
 type ControlRole = 'button' | 'radio' | 'switch' | 'tab';
+
+async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
+  const box = await locator.boundingBox();
+  if (!box) {
+    throw new Error(`${locator} is not visible`);
+  }
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
 
 /** Drives the preview as a user does. */
 export class PreviewPage {
@@ -20,20 +30,18 @@ export class PreviewPage {
     this.car = page.getByRole('region', { name: 'Car display' });
   }
 
-  /** Writes rows to the database that idb-keyval uses by default. */
+  /** Writes rows to the database of the preview's storage stand-in. */
   async writeStorageRows(rows: Map<string, string>): Promise<void> {
     await this.page.route(BLANK_PAGE_PATH, (route) => route.fulfill({ contentType: 'text/html' }));
     await this.page.goto(BLANK_PAGE_PATH);
     await this.page.evaluate(
       (entries) =>
         new Promise((resolve) => {
-          const request = indexedDB.open('keyval-store');
-          request.addEventListener('upgradeneeded', () =>
-            request.result.createObjectStore('keyval'),
-          );
+          const request = indexedDB.open('hooktile');
+          request.addEventListener('upgradeneeded', () => request.result.createObjectStore('rows'));
           request.addEventListener('success', () => {
-            const transaction = request.result.transaction('keyval', 'readwrite');
-            entries.forEach(([key, text]) => transaction.objectStore('keyval').put(text, key));
+            const transaction = request.result.transaction('rows', 'readwrite');
+            entries.forEach(([key, text]) => transaction.objectStore('rows').put(text, key));
             transaction.addEventListener('complete', () => resolve(null));
           });
         }),
@@ -102,10 +110,25 @@ export class PreviewPage {
   async startDrag(handleName: string, targetY: number): Promise<void> {
     const handle = this.getControl(handleName);
     await handle.hover();
-    const box = await handle.boundingBox();
+    const { x, y } = await getCenter(handle);
     await this.page.mouse.down();
     await expect(handle.locator('..')).not.toHaveCSS('box-shadow', 'none');
-    await this.page.mouse.move((box?.x ?? 0) + (box?.width ?? 0) / 2, targetY, { steps: 20 });
+
+    // The list reads the direction from the pointer's velocity, which is 0 if a busy machine
+    // delays the events. Explicit timestamps make it independent of the load.
+    const session = await this.page.context().newCDPSession(this.page);
+    const startSec = Date.now() / 1000;
+    for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
+      await session.send('Input.dispatchMouseEvent', {
+        type: 'mouseMoved',
+        button: 'left',
+        buttons: 1,
+        x,
+        y: y + ((targetY - y) * step) / DRAG_STEP_COUNT,
+        timestamp: startSec + step * DRAG_STEP_SEC,
+      });
+    }
+    await this.page.mouse.move(x, targetY);
   }
 
   async chooseFile(controlName: string, text: string): Promise<void> {

@@ -45,8 +45,7 @@ export const detailScenes: Scenes = {
     ]),
   'details-binary': (context) =>
     openDetails(context, [{}, { binaryBody: { byteCount: 512 } }, 3000]),
-  'details-timeout': (context) =>
-    openDetails(context, [{}, { ...createFailure('timeout', 'timeout'), durationMs: 15002 }]),
+  'details-timeout': (context) => openDetails(context, [{}, createFailure('timeout', 'timeout')]),
   'details-redirect': (context) =>
     openDetails(context, [
       {},

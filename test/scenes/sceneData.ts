@@ -16,7 +16,13 @@ export function createFailure(
   state: LastResult['state'],
   failureReason: LastResult['failureReason'],
 ): Partial<LastResult> {
-  return { state, failureReason, httpCode: null, wasRequestSent: state === 'timeout' };
+  return {
+    state,
+    failureReason,
+    httpCode: null,
+    wasRequestSent: state === 'timeout',
+    durationMs: state === 'timeout' ? 15_002 : 84,
+  };
 }
 
 export const HOME_TILES: Tile[] = [

@@ -28,7 +28,7 @@ interface DialogProps {
   colorKey: ColorKey;
   title: string;
   message: string;
-  /** The last action is the main one. */
+  /** The last action is filled, and the others are outlined. */
   actions: DialogAction[];
   onClose: () => void;
 }

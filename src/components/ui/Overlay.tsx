@@ -5,6 +5,7 @@ import Animated from 'react-native-reanimated';
 
 import { commonStyles } from '../../styles/commonStyles';
 import { createThemedStyles } from '../../styles/createThemedStyles';
+import { TapShield } from './TapShield';
 import type { OverlayController } from './useOverlay';
 
 interface OverlayProps {
@@ -45,6 +46,7 @@ export function Overlay({ controller, label, children }: OverlayProps) {
       >
         {children}
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -1,9 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
-import { animationDurationMs } from '../../styles/tokens';
+import { animationDurationMs, DOUBLE_TAP_TIMEOUT_MS } from '../../styles/tokens';
 
 const TIMING = { duration: animationDurationMs.overlay };
 
@@ -32,7 +31,9 @@ export function useOverlay(onClose: () => void): OverlayController {
     }
     isClosingRef.current = true;
     actionRef.current = action;
-    progress.set(withTiming(0, TIMING, () => scheduleOnRN(setIsVisible, false)));
+    progress.set(withTiming(0, TIMING));
+    // The modal outlasts its animation, so that a double tap cannot reach the tile below it.
+    setTimeout(() => setIsVisible(false), DOUBLE_TAP_TIMEOUT_MS);
     return true;
   }
 

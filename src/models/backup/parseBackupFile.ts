@@ -10,7 +10,7 @@ import {
   type BackupParseOptions,
   type BackupParseResult,
 } from './BackupFile';
-import { createButtons } from './createButtons';
+import { convertRecordsToButtons } from './convertRecordsToButtons';
 import { describeIssue, type FieldIssue } from './describeIssue';
 import { findDuplicateKey } from './findDuplicateKey';
 import {
@@ -94,7 +94,7 @@ function parseButtons(
   }
   return {
     kind: 'backup',
-    buttons: createButtons(records, options),
+    buttons: convertRecordsToButtons(records, options),
     exportedAt: timestampSchema.safeParse(file.exportedAt).data ?? null,
   };
 }

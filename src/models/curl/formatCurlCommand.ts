@@ -1,11 +1,9 @@
 import { allowsRequestBody, type ButtonFields, type HttpHeader } from '../ActionButton';
 import { CONTENT_TYPE_BY_BODY_TYPE, findHeaderValue, isClientOwnedHeader } from '../httpHeaders';
 import { parseHttpUrl } from '../httpUrl';
+import { isSecretName } from '../secrets';
 
 const LINE_CONTINUATION = ' \\\n  ';
-/** Matches names such as `X-Api-Key`, `access_token`, `apikey`, `pwd` and `Cookie`. */
-const SECRET_NAME_PATTERN =
-  /auth(?!or$)|token|secret|passw|credential|cookie|session|signature|key$|(?:^|[_-])(?:pass|pwd?|pin|sig|jwt)$/i;
 /** Matches the name in `name=value` and in `"name": "value"`, unless the value is empty. */
 const PARAMETER_NAME_PATTERN = /(?:^|[?&])([\w-]+)=[^&]|"([\w-]+)"\s*:\s*"[^"]/g;
 
@@ -106,7 +104,7 @@ export function formatCurlCommand(button: ButtonFields): string {
 
 function hasSecretParameter(text: string): boolean {
   return Array.from(text.matchAll(PARAMETER_NAME_PATTERN)).some(([, formName, jsonName]) =>
-    SECRET_NAME_PATTERN.test(formName ?? jsonName ?? ''),
+    isSecretName(formName ?? jsonName ?? ''),
   );
 }
 
@@ -117,7 +115,7 @@ export function hasCredentials(button: ButtonFields): boolean {
     button.auth.type !== 'none' ||
     // Some services take a token as the username, without a password.
     Boolean(url?.username || url?.password) ||
-    button.headers.some(({ name, value }) => value !== '' && SECRET_NAME_PATTERN.test(name)) ||
+    button.headers.some(({ name, value }) => value !== '' && isSecretName(name)) ||
     hasSecretParameter(url?.search ?? '') ||
     hasSecretParameter(getSentBody(button) ?? '')
   );

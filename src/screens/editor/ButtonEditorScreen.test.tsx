@@ -135,6 +135,17 @@ describe('Test', () => {
     expect(services.sender.sentButtons).toEqual([]);
   });
 
+  it('hides its status when a response check changes', async () => {
+    await openSavedButton();
+    await pressControl('Advanced');
+    await pressControl('Response');
+    await pressControl('Test');
+
+    await fillField('Reply must contain', 'done');
+
+    expect(screen.queryByText('OK 200')).toBeNull();
+  });
+
   it('hides its result when the URL changes', async () => {
     await openSavedButton();
     await pressControl('Test');
@@ -193,6 +204,17 @@ describe('Paste cURL', () => {
       'https://home.example/api/webhook/secret',
     );
     expect(screen.getByLabelText('Label')).toHaveDisplayValue('home.example');
+  });
+
+  it('replaces the label that an earlier paste suggested', async () => {
+    const { services } = await openSavedButton();
+    await fillField('Label', 'lamp.example');
+    services.clipboardService.readText.mockResolvedValue('curl http://other.example/');
+    await pressControl('Paste cURL');
+
+    await pressControl('Replace');
+
+    expect(screen.getByLabelText('Label')).toHaveDisplayValue('other.example');
   });
 
   it('keeps a filled-in request if the replacement is cancelled', async () => {

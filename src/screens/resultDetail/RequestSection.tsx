@@ -6,7 +6,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { FieldLabel } from '../../components/ui/FieldLabel';
 import type { ActionButton } from '../../models/ActionButton';
-import { maskUrlPassword } from '../../models/httpUrl';
+import { maskUrlSecrets } from '../../models/secrets';
 import { commonStyles } from '../../styles/commonStyles';
 import { spacingScale } from '../../styles/tokens';
 
@@ -24,7 +24,7 @@ export function RequestSection({ button, redirectUrl }: RequestSectionProps) {
         <View style={[styles.row, styles.requestLine]}>
           <MethodBadge method={button.method} />
           <AppText selectable variant="code" style={commonStyles.fill}>
-            {maskUrlPassword(button.url)}
+            {maskUrlSecrets(button.url)}
           </AppText>
         </View>
         {redirectUrl ? (

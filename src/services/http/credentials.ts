@@ -2,7 +2,7 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import type { URL } from 'whatwg-url-minimum';
 
-import type { ActionButton, Authentication } from '../../models/ActionButton';
+import type { Authentication, ButtonFields } from '../../models/ActionButton';
 import { findHeaderValue } from '../../models/httpHeaders';
 import { decodePercentEscapes } from '../../models/httpUrl';
 
@@ -19,7 +19,7 @@ export function getUrlCredentials({ username, password }: URL): Authentication {
 }
 
 /** Applies the precedence: an Authorization header, then `auth`, then the URL's credentials. */
-export function selectCredentials(button: ActionButton, buttonUrl: URL): Authentication {
+export function selectCredentials(button: ButtonFields, buttonUrl: URL): Authentication {
   if (findHeaderValue(button.headers, 'Authorization') !== undefined) {
     return { type: 'none' };
   }

@@ -1,4 +1,4 @@
-import { SECRET_MASK } from '../../models/httpUrl';
+import { SECRET_MASK } from '../../models/secrets';
 import { replaceJsonScalars } from '../../models/jsonResponse';
 import { isValidJson } from '../../models/text';
 

@@ -1,5 +1,5 @@
 import type { ActionButton } from '../../models/ActionButton';
-import { SECRET_MASK } from '../../models/httpUrl';
+import { SECRET_MASK } from '../../models/secrets';
 import { findJsonValue } from '../../models/jsonResponse';
 import type { LastResult } from '../../models/LastResult';
 import { countCodePoints, isValidJson, truncateText } from '../../models/text';

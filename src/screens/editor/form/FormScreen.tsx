@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '../../../components/ui/PillButton';
 import { Screen } from '../../../components/ui/Screen';
 import { ScreenContent } from '../../../components/ui/ScreenContent';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
+import { TapShield } from '../../../components/ui/TapShield';
 import { useEditorNavigation } from '../../../navigation/routes';
 import { DraftField } from '../DraftField';
 import { useDraftForm, useEditor } from '../EditorContext';
@@ -18,6 +20,7 @@ import { UrlField } from './UrlField';
 export function FormScreen() {
   const { t } = useTranslation();
   const navigation = useEditorNavigation();
+  const isFocused = useIsFocused();
   const { handleSubmit } = useDraftForm();
   const { savedButton, saveAndClose, isAdvancedOpen } = useEditor();
   const revealFirstError = useRevealError();
@@ -49,6 +52,7 @@ export function FormScreen() {
         {isAdvancedOpen && <AdvancedFields />}
       </ScreenContent>
       <TestBar />
+      {isFocused && <TapShield />}
     </Screen>
   );
 }

@@ -24,6 +24,7 @@ export function TestBar() {
   const { trustedCertificate } = useDraftCertificate();
   const revealFirstError = useRevealError();
   const test = useCurrentTest();
+  const result = test?.isStatusCurrent ? test.result : undefined;
   const [unconfirmedFields, setUnconfirmedFields] = useState<ButtonFields | null>(null);
 
   async function requestTest() {
@@ -48,8 +49,8 @@ export function TestBar() {
       {test && <TestOutcome {...test} />}
       <View style={styles.row}>
         <View style={styles.status}>
-          {test || isSending ? (
-            <StatusLabel isLarge status={getButtonStatus(test?.result, isSending)} />
+          {result || isSending ? (
+            <StatusLabel isLarge status={getButtonStatus(result, isSending)} />
           ) : (
             <AppText
               variant="subtext"
@@ -60,9 +61,9 @@ export function TestBar() {
               {t('editor.testHint')}
             </AppText>
           )}
-          {test && (
+          {result && (
             <AppText variant="subtext" color="secondaryText">
-              {t('common.milliseconds', { value: test.result.durationMs })}
+              {t('common.milliseconds', { value: result.durationMs })}
             </AppText>
           )}
         </View>

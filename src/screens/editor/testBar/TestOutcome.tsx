@@ -11,19 +11,19 @@ import {
 } from '../../../localization/describeResult';
 import { commonStyles } from '../../../styles/commonStyles';
 import { useDraftCertificate } from '../useDraftCertificate';
-import type { FinishedTest } from './useTestRun';
+import type { CurrentTest } from './useCurrentTest';
 
 const MAX_WINDOW_HEIGHT_RATIO = 0.3;
 const MAX_PREVIEW_LINE_COUNT = 3;
 
 /** The explanation and the response of a test, above its status line. */
-export function TestOutcome({ fields, result }: FinishedTest) {
+export function TestOutcome({ fields, result, isStatusCurrent }: CurrentTest) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const { trustedCertificate, changeTrust } = useDraftCertificate();
   const bodyText = formatResponseBody(t, result).trim();
-  const isFailure = result.state !== 'ok';
-  const caveat = describeCaveat(t, result, fields);
+  const isFailure = isStatusCurrent && result.state !== 'ok';
+  const caveat = isStatusCurrent && describeCaveat(t, result, fields);
   if (!isFailure && !caveat && !bodyText && !result.redirectUrl) {
     return null;
   }
@@ -49,7 +49,7 @@ export function TestOutcome({ fields, result }: FinishedTest) {
           {t('result.redirectTarget')} <AppText variant="code">{result.redirectUrl}</AppText>
         </AppText>
       ) : null}
-      {result.responseValue ? (
+      {isStatusCurrent && result.responseValue ? (
         <AppText variant="subtext" color="secondaryText">
           {t('editor.shownValue', { value: result.responseValue })}
         </AppText>

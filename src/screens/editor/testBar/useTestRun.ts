@@ -3,8 +3,8 @@ import { useRef, useState } from 'react';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useResultFeedback } from '../../../hooks/useResultFeedback';
 import type { ButtonFields } from '../../../models/ActionButton';
+import { createActionButton } from '../../../models/createActionButton';
 import type { LastResult } from '../../../models/LastResult';
-import { createActionButton } from '../../../store/buttonThunks';
 
 export interface FinishedTest {
   fields: ButtonFields;

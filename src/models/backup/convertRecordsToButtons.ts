@@ -15,7 +15,7 @@ function getSortKey(record: BackupRecord): number {
 }
 
 /** Returns the records as buttons in order, with positions 0..n-1 and unique ids. */
-export function createButtons(
+export function convertRecordsToButtons(
   records: BackupRecord[],
   { now, createId }: BackupParseOptions,
 ): ActionButton[] {
