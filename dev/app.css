@@ -27,7 +27,8 @@ textarea {
   visibility: hidden;
 }
 
-/* As in Yoga, text may shrink below its longest word, which then breaks. */
-[dir='auto'] {
+/* As in Yoga, text shrinks only if its style says so, and then also below its longest word. */
+:where([dir='auto']) {
+  flex-shrink: 0;
   min-width: 0;
 }
