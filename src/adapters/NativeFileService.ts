@@ -46,15 +46,15 @@ async function deleteCachedFiles(): Promise<void> {
 }
 
 async function pickFile(maxByteCount: number): Promise<PickFileOutcome> {
-  const document = await pickDocument();
-  if (document === null) {
+  const pickedFile = await pickDocument();
+  if (pickedFile === null) {
     return { kind: 'cancelled' };
   }
-  if (document.size !== null && document.size > maxByteCount) {
+  if (pickedFile.size !== null && pickedFile.size > maxByteCount) {
     return { kind: 'too_large' };
   }
 
-  const path = await copyToCache(document.uri);
+  const path = await copyToCache(pickedFile.uri);
   try {
     // Not every provider reports a size, so the copy is measured too.
     if ((await stat(path)).size > maxByteCount) {
@@ -70,8 +70,8 @@ async function pickFile(maxByteCount: number): Promise<PickFileOutcome> {
 async function pickDocument(): Promise<DocumentPickerResponse | null> {
   try {
     // Providers often report a .json file as application/octet-stream, so no type is excluded.
-    const [document] = await pick({ type: types.allFiles });
-    return document;
+    const [pickedFile] = await pick({ type: types.allFiles });
+    return pickedFile;
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
       return null;

@@ -55,7 +55,7 @@ export const IconGrid = memo(function IconGrid({ query, ...rowProps }: IconGridP
       data={items}
       renderItem={renderItem}
       getItemType={(item) => item.type}
-      // Each keystroke renders every mounted row, so only two are kept beyond the screen.
+      // Each keystroke renders every mounted row, so few are kept beyond the screen.
       drawDistance={cellSize}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
